@@ -1,0 +1,3 @@
+export function createAdvisersFeature() {
+  return { functions: {} };
+}

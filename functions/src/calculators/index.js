@@ -1,0 +1,3 @@
+export function createCalculatorsFeature() {
+  return { functions: {} };
+}

@@ -1,0 +1,3 @@
+export function createCompanyFeature() {
+  return { functions: {} };
+}

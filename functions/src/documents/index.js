@@ -1,0 +1,3 @@
+export function createDocumentsFeature() {
+  return { functions: {} };
+}

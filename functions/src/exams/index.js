@@ -1,0 +1,3 @@
+export function createExamsFeature() {
+  return { functions: {} };
+}

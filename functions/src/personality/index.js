@@ -1,0 +1,3 @@
+export function createPersonalityFeature() {
+  return { functions: {} };
+}

@@ -1,0 +1,47 @@
+import { AppError, FORMAT_VERSION, toChinaDay } from '@xincheng/domain';
+
+import { db } from './firebase.js';
+
+export function getTimestamp() {
+  return new Date().toISOString();
+}
+
+/** Returns the current day in China Standard Time. */
+export function getToday() {
+  return toChinaDay(getTimestamp());
+}
+
+/** Returns `fields` with the metadata that every new document carries. */
+export function stampDocument(fields) {
+  const timestamp = getTimestamp();
+  return { formatVersion: FORMAT_VERSION, createdAt: timestamp, updatedAt: timestamp, ...fields };
+}
+
+/** Returns a snapshot's data with its id, or null when the document does not exist. */
+export function toRecord(snapshot) {
+  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+/** Reads a document, inside `transaction` when one is given. Returns null when it is missing. */
+export async function findRecord(reference, transaction) {
+  return toRecord(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+/** Like `findRecord`, but throws `not_found` when the document is missing. */
+export async function getRecord(reference, transaction) {
+  const record = await findRecord(reference, transaction);
+  if (!record) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+  return record;
+}
+
+/** Runs `query`, inside `transaction` when one is given. */
+export async function listRecords(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(toRecord);
+}
+
+/** Deletes every document that `query` matches, with its subcollections. */
+export async function deleteMatchingDocuments(query) {
+  const snapshot = await query.select().get();
+  await Promise.all(snapshot.docs.map((document) => db.recursiveDelete(document.ref)));
+}
