@@ -1,0 +1,94 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { getToday } from '../../data/clock';
+import { useFormat } from '../../i18n/use-format';
+import { useServices } from '../../services/context';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Sheet } from '../Sheet';
+import { ChoiceList } from './ChoiceList';
+import { FieldFrame } from './FieldFrame';
+
+/** A field that shows `text` and opens a picker: `children({ isOpen, close })`. */
+export function PickerField({ label, text, placeholder, error, hint, onBlur, children }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const shownText = text || placeholder || t('common.choose');
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function closePicker() {
+    setIsOpen(false);
+    onBlur?.();
+  }
+
+  return (
+    <>
+      <FieldFrame
+        {...{ label, error, hint }}
+        buttonLabel={`${label}, ${shownText}`}
+        isFocused={isOpen}
+        onPress={openPicker}
+      >
+        <AppText
+          variant={text ? 'strong' : 'body'}
+          tone={text ? 'text' : 'tertiary'}
+          style={{ flex: 1 }}
+        >
+          {shownText}
+        </AppText>
+        {!text && <Icon icon={ChevronDown} size={16} />}
+      </FieldFrame>
+      {children({ isOpen, close: closePicker })}
+    </>
+  );
+}
+
+/** One choice among `options`, each `{ value, label, description }`, from a sheet. */
+export function SelectField({ options, value, onChange, ...props }) {
+  const text = options.find((option) => option.value === value)?.label;
+  return (
+    <PickerField text={text} {...props}>
+      {({ isOpen, close }) => (
+        <Sheet isOpen={isOpen} title={props.label} onClose={close}>
+          <ChoiceList
+            options={options}
+            value={value}
+            onChange={(nextValue) => {
+              onChange(nextValue);
+              close();
+            }}
+          />
+        </Sheet>
+      )}
+    </PickerField>
+  );
+}
+
+/** A day as `YYYY-MM-DD`. An empty field's picker opens on `initialDay`, by default today. */
+export function DateField({ value, onChange, initialDay = getToday(), ...props }) {
+  const { DatePicker } = useServices();
+  const { formatDay } = useFormat();
+  return (
+    <PickerField text={value && formatDay(value)} {...props}>
+      {({ isOpen, close }) => (
+        <DatePicker
+          isOpen={isOpen}
+          title={props.label}
+          initialDay={value || initialDay}
+          onSelect={(day) => {
+            onChange(day);
+            close();
+          }}
+          onClose={close}
+        />
+      )}
+    </PickerField>
+  );
+}

@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FORMAT_VERSION } from '@xincheng/domain';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+const KEY_NAME = 'storage-key';
+
+async function loadKey(secureStore) {
+  const storedKey = await secureStore.getItem(KEY_NAME);
+  if (storedKey) return AESEncryptionKey.import(storedKey, 'hex');
+  const key = await AESEncryptionKey.generate();
+  await secureStore.setItem(KEY_NAME, await key.encoded('hex'));
+  return key;
+}
+
+/**
+ * AsyncStorage with each value stored as `<format version>:<AES-GCM data as base64>`, under a key
+ * held in `secureStore`. A value that no longer decrypts is removed.
+ */
+export function createEncryptedStorage(secureStore) {
+  let key;
+  let lastOperation = Promise.resolve();
+
+  /** Encryption is asynchronous, so operations are chained to keep their order. */
+  function runInOrder(operation) {
+    const result = lastOperation.then(async () => {
+      key ??= await loadKey(secureStore);
+      return operation();
+    });
+    lastOperation = result.catch(() => {});
+    return result;
+  }
+
+  async function readItem(name) {
+    const storedValue = await AsyncStorage.getItem(name);
+    if (storedValue === null) return null;
+    try {
+      const sealedData = AESSealedData.fromCombined(storedValue.split(':')[1]);
+      return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+    } catch {
+      await AsyncStorage.removeItem(name);
+      return null;
+    }
+  }
+
+  async function writeItem(name, value) {
+    const sealedData = await aesEncryptAsync(new TextEncoder().encode(value), key);
+    await AsyncStorage.setItem(name, `${FORMAT_VERSION}:${await sealedData.combined('base64')}`);
+  }
+
+  return {
+    getItem: (name) => runInOrder(() => readItem(name)),
+    setItem: (name, value) => runInOrder(() => writeItem(name, value)),
+    removeItem: (name) => runInOrder(() => AsyncStorage.removeItem(name)),
+    listNames: () => runInOrder(() => AsyncStorage.getAllKeys()),
+  };
+}

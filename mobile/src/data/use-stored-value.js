@@ -1,0 +1,36 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useSession } from './SessionProvider';
+import { getStorageName } from './user-storage';
+import { useServices } from '../services/context';
+
+/**
+ * A JSON value of the current user in encrypted device storage, such as a draft, which survives a
+ * restart. Returns `{ value, isLoading, saveValue }`; `saveValue(null)` removes it.
+ */
+export function useStoredValue(itemName) {
+  const { storage } = useServices();
+  const { userId } = useSession();
+  const queryClient = useQueryClient();
+  const name = getStorageName(userId, itemName);
+
+  const { data = null, isLoading } = useQuery({
+    queryKey: [userId, 'stored', name],
+    queryFn: async () => JSON.parse(await storage.getItem(name)),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+
+  const saveValue = useCallback(
+    (value) => {
+      queryClient.setQueryData([userId, 'stored', name], value);
+      return value === null
+        ? storage.removeItem(name)
+        : storage.setItem(name, JSON.stringify(value));
+    },
+    [name, queryClient, storage, userId],
+  );
+
+  return { value: data, isLoading, saveValue };
+}

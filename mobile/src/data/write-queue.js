@@ -1,0 +1,130 @@
+import { randomUUID } from 'expo-crypto';
+
+import { getIsOnline } from './connection';
+import { getStorageName, QUEUE_ITEM } from './user-storage';
+
+const RETRY_DELAY_MS = 15_000;
+const TRANSIENT_ERROR_CODES = ['unreachable', 'unauthenticated'];
+
+function isSameRecord(first, second) {
+  return first.collection === second.collection && first.recordId === second.recordId;
+}
+
+/** Returns the oldest edit that has not failed and does not follow another edit of its record. */
+function findNextEdit(edits) {
+  return edits.find(
+    (edit) => !edit.error && edits.find((other) => isSameRecord(other, edit)) === edit,
+  );
+}
+
+/**
+ * The stored queue of a user's edits. They are sent in order with `sendEdit`, and the server applies
+ * each operation id once. A refused edit keeps its `error` and holds back only its own record.
+ */
+export function createWriteQueue({ storage, userId, sendEdit, onApplied }) {
+  const storageName = getStorageName(userId, QUEUE_ITEM);
+  const listeners = new Set();
+  let edits = [];
+  let isStarted = false;
+  let isSending = false;
+  let retryTimer;
+
+  function publishEdits(nextEdits) {
+    edits = nextEdits;
+    listeners.forEach((listener) => listener());
+  }
+
+  function saveEdits(nextEdits) {
+    publishEdits(nextEdits);
+    return storage.setItem(storageName, JSON.stringify(edits));
+  }
+
+  function removeEdit(operationId) {
+    return saveEdits(edits.filter((edit) => edit.operationId !== operationId));
+  }
+
+  function setEditError(operationId, error) {
+    return saveEdits(
+      edits.map((edit) => (edit.operationId === operationId ? { ...edit, error } : edit)),
+    );
+  }
+
+  /** Returns false when the server was not reached, which stops the run. */
+  async function sendOneEdit(edit) {
+    const { localFields, error: previousError, ...request } = edit;
+    try {
+      await sendEdit(request);
+    } catch ({ code, details }) {
+      if (TRANSIENT_ERROR_CODES.includes(code)) return false;
+      if (isStarted) await setEditError(edit.operationId, { code, details });
+      return true;
+    }
+    if (isStarted) {
+      onApplied(edit);
+      await removeEdit(edit.operationId);
+    }
+    return true;
+  }
+
+  async function sendEdits() {
+    if (isSending) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    try {
+      while (isStarted && getIsOnline() && findNextEdit(edits)) {
+        if (!(await sendOneEdit(findNextEdit(edits)))) {
+          if (isStarted) retryTimer = setTimeout(sendEdits, RETRY_DELAY_MS);
+          return;
+        }
+      }
+    } finally {
+      isSending = false;
+    }
+  }
+
+  /** Stores an edit and resolves to its record id. `localFields` show until the server answers. */
+  async function enqueueEdit({ collection, action, recordId = randomUUID(), patch, localFields }) {
+    const edit = {
+      operationId: randomUUID(),
+      authorId: userId,
+      createdAt: new Date().toISOString(),
+      ...{ collection, action, recordId, patch, localFields },
+    };
+    try {
+      await saveEdits([...edits, edit]);
+    } catch (error) {
+      publishEdits(edits.filter((queuedEdit) => queuedEdit !== edit));
+      throw error;
+    }
+    sendEdits();
+    return recordId;
+  }
+
+  return {
+    enqueueEdit,
+    sendEdits,
+    getEdits: () => edits,
+    async start() {
+      publishEdits(JSON.parse((await storage.getItem(storageName)) ?? '[]'));
+      isStarted = true;
+      sendEdits();
+    },
+    stop() {
+      isStarted = false;
+      clearTimeout(retryTimer);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async retryEdit(operationId) {
+      await setEditError(operationId, undefined);
+      sendEdits();
+    },
+    async discardEdit(operationId) {
+      await removeEdit(operationId);
+      sendEdits();
+    },
+    discardAllEdits: () => saveEdits([]),
+  };
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { CityChip } from './CityChip';
+import { AppText } from '../../components/AppText';
+import { Column, Row } from '../../components/Layout';
+import { MaskButton } from '../../components/MaskButton';
+import { Page } from '../../components/Page';
+import { NavigationButton } from '../../components/PageFrame';
+import { TileRow } from '../../components/TileRow';
+import { useProfile } from '../../data/use-profile';
+import { useOpenRoute } from '../../navigation/routes';
+import { SECTIONS } from '../../navigation/sections';
+
+function getTimeOfDay() {
+  const hour = new Date().getHours();
+  if (hour >= 18 || hour < 5) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+function HomeHeader() {
+  const { t } = useTranslation();
+  const { displayName } = useProfile();
+  return (
+    <Row gap="sm">
+      <NavigationButton />
+      <Column gap="none" isFlexible>
+        <AppText variant="caption" tone="tertiary" numberOfLines={1}>
+          {t(`home.greetings.${getTimeOfDay()}`)}
+        </AppText>
+        <AppText role="heading" variant="heading" numberOfLines={1}>
+          {displayName || t('home.welcome')}
+        </AppText>
+      </Column>
+      <CityChip />
+      <MaskButton />
+    </Row>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const tiles = SECTIONS.map(({ id, hubName, icon, hue }) => ({
+    label: t(`home.tiles.${id}`),
+    icon,
+    hue,
+    onPress: () => openRoute(hubName),
+  }));
+  return (
+    <Page header={<HomeHeader />}>
+      <TileRow tiles={tiles} />
+    </Page>
+  );
+}
