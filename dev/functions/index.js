@@ -1,0 +1,12 @@
+import { FUNCTIONS_REGION } from '@xincheng/domain';
+import { setGlobalOptions } from 'firebase-functions/options';
+
+import { createFunctions } from '../../functions/src/create-functions.js';
+import { createFakeDependencies } from '../../test/fakes/server-dependencies.js';
+
+setGlobalOptions({ region: FUNCTIONS_REGION });
+
+const functions = createFunctions(createFakeDependencies());
+
+// The emulator loads this file with require(), which returns the export of this name.
+export { functions as 'module.exports' };

@@ -1,0 +1,14 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { createFirebaseClient } from '../../mobile/src/data/firebase-client';
+import { PROJECT_ID } from '../backend/ports';
+
+export function createEmulatorClient({ host, ports, persistence, projectId = PROJECT_ID }) {
+  const firebase = createFirebaseClient({ options: { apiKey: 'demo', projectId }, persistence });
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.db, host, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, host, ports.functions);
+  return firebase;
+}

@@ -1,0 +1,12 @@
+import { createFakeWechatClient } from './wechat-client.js';
+import { createCipher } from '../../functions/src/platform/cipher.js';
+
+const TEST_ENCRYPTION_KEYS = `1:${Buffer.alloc(32, 'xincheng-test-key').toString('base64')}`;
+
+/** The argument of `createFunctions` on the emulators. */
+export function createFakeDependencies() {
+  return {
+    cipher: createCipher(TEST_ENCRYPTION_KEYS),
+    wechatClient: createFakeWechatClient(),
+  };
+}
