@@ -1,1 +1,2 @@
-export {};
+export * from './check-terms.js';
+export * from './rules.js';
