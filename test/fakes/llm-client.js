@@ -1,22 +1,21 @@
 import { once } from 'node:events';
 
+import { LlmError } from '../../functions/src/clients/llm-client.js';
 import { db } from '../../functions/src/platform/firebase.js';
-
-import { AppError } from '@xincheng/domain';
 
 const MARKERS = { zh: '【测试模型】', en: '[Test model] ' };
 const BEHAVIOR_TAG_PATTERN = /#fake-(timeout|hang|refuse|garbage)/;
 
 const FAILURES = {
   timeout() {
-    throw new AppError('ai_timeout', 'The fake model timed out');
+    throw new LlmError('timeout', 'The fake model timed out');
   },
   async hang(signal) {
     if (!signal.aborted) await once(signal, 'abort');
     return FAILURES.timeout();
   },
   refuse() {
-    throw new AppError('ai_refused', 'The fake model refused');
+    throw new LlmError('refused', 'The fake model refused');
   },
   garbage: () => 'Sure! Here is the {json you asked for',
 };

@@ -1,20 +1,27 @@
 import { createHash } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { AppError } from '@xincheng/domain';
-
 const MAX_OUTPUT_TOKEN_COUNT = 8000;
 const MAX_BLANK_REPLY_COUNT = 2;
 const MODERATION_PATTERN = /content exists risk|data_?inspection_?failed/i;
 const CONFIGURATION_STATUSES = [401, 402, 403, 404];
 
-/** Returns the AppError for a request that is not worth repeating, or null. */
+/** A model call without a usable reply. `code` is `timeout`, `refused`, `failed` or `unavailable`. */
+export class LlmError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'LlmError';
+    this.code = code;
+  }
+}
+
+/** Returns the LlmError for a request that is not worth repeating, or null. */
 function toPermanentError({ status, code, message }) {
   if (status === undefined || status === 429 || status >= 500) return null;
   const description = `The model provider answered status ${status}, code ${code}`;
-  if (MODERATION_PATTERN.test(`${code} ${message}`)) return new AppError('ai_refused', description);
+  if (MODERATION_PATTERN.test(`${code} ${message}`)) return new LlmError('refused', description);
   const needsOperator = CONFIGURATION_STATUSES.includes(status) || code === 'Arrearage';
-  return new AppError(needsOperator ? 'ai_unavailable' : 'ai_failed', description);
+  return new LlmError(needsOperator ? 'unavailable' : 'failed', description);
 }
 
 /** Returns the text of `choice`, or null when the provider was overloaded. */
@@ -22,10 +29,10 @@ function readContent(choice) {
   const finishReason = choice?.finish_reason;
   if (finishReason === 'insufficient_system_resource') return null;
   if (finishReason === 'content_filter' || choice?.message?.refusal) {
-    throw new AppError('ai_refused', `The model refused, finish_reason ${finishReason}`);
+    throw new LlmError('refused', `The model refused, finish_reason ${finishReason}`);
   }
   if (finishReason !== 'stop') {
-    throw new AppError('ai_failed', `The model ended with finish_reason ${finishReason}`);
+    throw new LlmError('failed', `The model ended with finish_reason ${finishReason}`);
   }
   return choice.message?.content?.trim() ?? '';
 }
@@ -33,8 +40,8 @@ function readContent(choice) {
 /**
  * Client of an OpenAI-compatible chat completions API. `completeJson({ messages, userId, signal })`
  * resolves to the reply's text. It repeats an overloaded or rate-limited request with exponential
- * backoff until `signal` aborts, and rejects with `ai_timeout`, `ai_refused`, `ai_failed` or, when
- * the operator must fix the key, model or balance, `ai_unavailable`.
+ * backoff until `signal` aborts, and rejects with an LlmError, whose code is `unavailable` when
+ * the operator must fix the key, the model or the balance.
  */
 export function createLlmClient({ baseUrl, apiKey, model, retryDelayMs = 500 }) {
   let openAi;
@@ -69,12 +76,12 @@ export function createLlmClient({ baseUrl, apiKey, model, retryDelayMs = 500 }) 
       if (content) return content;
       if (content === '') blankReplyCount += 1;
       if (blankReplyCount === MAX_BLANK_REPLY_COUNT) {
-        throw new AppError('ai_failed', `The model gave ${blankReplyCount} blank replies`);
+        throw new LlmError('failed', `The model gave ${blankReplyCount} blank replies`);
       }
       // An abort rejects the delay and ends the loop.
       await delay(retryDelayMs * 2 ** attemptIndex, null, { signal }).catch(() => {});
     }
-    throw new AppError('ai_timeout', 'The signal aborted before the model replied');
+    throw new LlmError('timeout', 'The signal aborted before the model replied');
   }
 
   return { completeJson };
