@@ -1,1 +1,4 @@
-export {};
+export * from './constants.js';
+export * from './funds.js';
+export * from './invite-codes.js';
+export * from './schemas.js';
