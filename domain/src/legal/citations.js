@@ -35,7 +35,10 @@ export const STATUTE_TITLES = {
   },
   'labor-law': { zh: '劳动法', en: 'Labor Law' },
   'minimum-wage-provisions': { zh: '最低工资规定', en: 'Minimum Wage Provisions' },
-  'paid-annual-leave-regulations': { zh: '职工带薪年休假条例', en: 'Paid Annual Leave Regulations' },
+  'paid-annual-leave-regulations': {
+    zh: '职工带薪年休假条例',
+    en: 'Paid Annual Leave Regulations',
+  },
   'retirement-age-measures': { zh: '渐进式延迟法定退休年龄办法', en: 'Retirement Age Measures' },
   'social-insurance-law': { zh: '社会保险法', en: 'Social Insurance Law' },
   'unemployment-insurance-regulations': {
@@ -47,7 +50,10 @@ export const STATUTE_TITLES = {
     zh: '工伤保险条例',
     en: 'Work Injury Insurance Regulations',
   },
-  'working-hours-provisions': { zh: '国务院关于职工工作时间的规定', en: 'Working Hours Provisions' },
+  'working-hours-provisions': {
+    zh: '国务院关于职工工作时间的规定',
+    en: 'Working Hours Provisions',
+  },
 };
 
 export const citationSchema = v.object({

@@ -1,1 +1,3 @@
+export { usePolicy } from './use-policy';
+
 export const calculatorsFeature = { routes: [] };
