@@ -1,1 +1,2 @@
-export {};
+export * from './queue-search.js';
+export * from './threads.js';

@@ -1,1 +1,3 @@
-export {};
+export * from './order-schemas.js';
+export * from './order-state.js';
+export * from './order-transitions.js';
