@@ -1,3 +1,5 @@
-export function createEmployeesFeature() {
-  return { functions: {} };
+import { defineEmployeeRecordType } from './employee-record-type.js';
+
+export function createEmployeesFeature({ cipher }) {
+  return { recordTypes: [defineEmployeeRecordType({ cipher })], functions: {} };
 }

@@ -1,1 +1,3 @@
+export { useEmployeeSearch } from './use-employees';
+
 export const employeesFeature = { routes: [] };
