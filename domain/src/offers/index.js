@@ -1,2 +1,3 @@
+export * from './check-offer-text.js';
 export * from './check-terms.js';
 export * from './rules.js';

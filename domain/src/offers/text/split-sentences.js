@@ -1,0 +1,112 @@
+import { findStartDate, normalizeDates } from './normalize-dates.js';
+import { normalizeNumbers } from './normalize-numbers.js';
+
+const LIST_MARKER_PATTERN =
+  /^\s*(?:第[\d一二三四五六七八九十]{1,4}[条章]|[(（][\d一二三四五六七八九十]{1,3}[)）]|[一二三四五六七八九十]{1,3}[、.．]|\d{1,2}(?:\.\d{1,2}){1,2}(?=\s)|\d{1,2}[、)）]|\d{1,2}[.．](?!\d)|[-*•·●■◆#>①-⑳]{1,4})\s*/;
+const FIELD_LABEL_PATTERN = /^[^，,。]{1,10}[:：]/;
+const CELL_SEPARATOR_PATTERN = /[|｜\t]| {2,40}|　/;
+const SENTENCE_PATTERN = /[^。；;！!]+[。；;！!]?/g;
+const LEAD_IN_PATTERN = /(下列|以下|如下|之一)[^:]{0,40}:$/;
+const HEADING_PATTERN = /^[^\d,:]{2,10}:?$/;
+const UNCHECKED_OPTION_PATTERN = /[□☐][^□☐☑☒√✓✔■]{0,60}/g;
+const MIN_WRAPPED_LINE_LENGTH = 24;
+const MIN_TABLE_COLUMN_COUNT = 3;
+
+function splitCells(line) {
+  return line
+    .split(CELL_SEPARATOR_PATTERN)
+    .map((cell) => cell.trim())
+    .filter(Boolean);
+}
+
+/** A PDF breaks a paragraph into lines of one width, in the middle of a sentence or a word. */
+function continuesLine(previousLine, line) {
+  return (
+    previousLine.length >= MIN_WRAPPED_LINE_LENGTH &&
+    !/[。；;！!：:|]$/.test(previousLine) &&
+    !LIST_MARKER_PATTERN.test(line) &&
+    !FIELD_LABEL_PATTERN.test(line) &&
+    splitCells(line).length === 1
+  );
+}
+
+function splitParagraphs(text) {
+  const lines = text.split(/\r\n?|\n/).map((line) => line.trim());
+  const paragraphs = [];
+  lines.forEach((line, index) => {
+    if (/^[\s|:+=-]*$/.test(line)) return;
+    if (index > 0 && continuesLine(lines[index - 1], line)) paragraphs.push(`${paragraphs.pop()}\n${line}`);
+    else paragraphs.push(line);
+  });
+  return paragraphs;
+}
+
+/** Returns `{ quote, source }` per sentence. A cell under a column header becomes `header:cell`. */
+function splitSegments(paragraphs) {
+  let headers = [];
+  return paragraphs.flatMap((paragraph) => {
+    const cells = splitCells(paragraph);
+    if (cells.length === headers.length) {
+      const rowLabel = /\d/.test(cells[0]) ? '' : cells[0];
+      return cells.map((cell, index) => ({
+        quote: paragraph,
+        source: `${index > 0 ? rowLabel : ''},${headers[index]}:${cell}`,
+      }));
+    }
+    const isHeaderRow = cells.length >= MIN_TABLE_COLUMN_COUNT && !/[\d:：]/.test(paragraph);
+    headers = isHeaderRow ? cells : [];
+    return (paragraph.match(SENTENCE_PATTERN) ?? []).map((sentence) => ({
+      quote: sentence.trim(),
+      source: splitCells(sentence.replace(LIST_MARKER_PATTERN, '')).join(':'),
+    }));
+  });
+}
+
+function normalizeCharacters(source) {
+  const text = /[☑☒√✓✔]/.test(source) ? source.replace(UNCHECKED_OPTION_PATTERN, '') : source;
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(\d) (?=\d)/g, '$1、')
+    .replace(/[\s_*"“”「」【】[\]\u200b\ufeff]|[。;!]$/g, '')
+    .replace(/[—–－]/g, '-')
+    .replace(/[〜∼]/g, '~')
+    .replace(/:{2,9}/g, ':')
+    .replace(/([一二两三四五六七八九十壹贰叁肆伍陆柒捌玖拾]{1,3})\(\d{1,3}\)/g, '$1')
+    .replace(/(\d)\([一二两三四五六七八九十壹贰叁肆伍陆柒捌玖拾]{1,3}\)/g, '$1');
+}
+
+/**
+ * Splits an offer into `{ quote, text, previousText, leadIn }`. `quote` is verbatim. `text` is normalized for
+ * matching and starts with the heading above it, if any. `leadIn` is the text that opens the list
+ * to which the sentence belongs (有下列情形之一的，…：), or ''.
+ */
+export function splitSentences(offerText) {
+  const segments = splitSegments(splitParagraphs(offerText)).map(({ quote, source }) => ({
+    quote,
+    text: normalizeNumbers(normalizeCharacters(source)),
+  }));
+  const startDate = segments.map(({ text }) => findStartDate(text)).find(Boolean);
+
+  let leadIn = '';
+  return segments.map((segment, index) => {
+    const previous = segments[index - 1] ?? { text: '', quote: '' };
+    const text = normalizeDates(segment.text, startDate);
+    const isListItem = LIST_MARKER_PATTERN.test(segment.quote) || /[；;]$/.test(previous.quote);
+    if (LEAD_IN_PATTERN.test(previous.text)) leadIn = previous.text;
+    else if (/[；;]$/.test(previous.quote) && !leadIn) leadIn = findInlineLeadIn(previous.text);
+    else if (!isListItem || /^(第.{1,4}[条章]|[一二三四五六七八九十]{1,3}、)/.test(segment.quote)) leadIn = '';
+
+    const hasHeading =
+      HEADING_PATTERN.test(previous.text) &&
+      !/[。；;！!]$/.test(previous.quote) &&
+      !FIELD_LABEL_PATTERN.test(text);
+    const heading = hasHeading ? `${previous.text.replace(':', '')}:` : '';
+    const previousText = segments.slice(Math.max(0, index - 2), index).map((item) => item.text).join();
+    return { quote: segment.quote, text: heading + text, previousText, leadIn };
+  });
+}
+
+function findInlineLeadIn(text) {
+  return /^.{0,40}(下列|以下|如下|之一)[^:]{0,40}:/.exec(text)?.[0] ?? '';
+}
