@@ -24,7 +24,11 @@ beforeEach(async () => {
 });
 
 test('returns the validated result', async () => {
-  expect(await runTask('你好')).toEqual({ status: 'ok', result: { text: 'reply' }, isTrimmed: false });
+  expect(await runTask('你好')).toEqual({
+    status: 'ok',
+    result: { text: 'reply' },
+    isTrimmed: false,
+  });
 });
 
 test('does not call the model for a user who never consented', async () => {

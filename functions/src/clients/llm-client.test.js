@@ -68,7 +68,11 @@ test('requests JSON mode from the configured model, with a pseudonym for the use
 });
 
 test.each([
-  ['DeepSeek moderation', 'refused', createFailure(400, 'invalid_request_error', 'Content Exists Risk')],
+  [
+    'DeepSeek moderation',
+    'refused',
+    createFailure(400, 'invalid_request_error', 'Content Exists Risk'),
+  ],
   ['Qwen moderation', 'refused', createFailure(400, 'DataInspectionFailed')],
   ['Qwen moderation in snake case', 'refused', createFailure(400, 'data_inspection_failed')],
   ['a content filter', 'refused', createCompletion('', 'content_filter')],

@@ -1,0 +1,49 @@
+import { DELEGATED_INTERVIEW_SERVICE_ID } from '@xincheng/domain';
+
+import { getCandidateReference, requireJob } from './jobs.js';
+import { createServiceOrder } from '../orders/index.js';
+import { assertAccess } from '../platform/access.js';
+import { getRecord, getTimestamp } from '../platform/documents.js';
+import { db } from '../platform/firebase.js';
+
+// The byte order mark makes Windows and Android viewers read the file as UTF-8.
+const toTextFile = (name, text) => ({ name: `${name}.txt`, bytes: Buffer.from(`\uFEFF${text}`) });
+
+/** Orders first-round interviews, with the job description and the resumes in the order's thread. */
+export async function delegateInterviews({ cipher, userId, input }) {
+  const { jobId, orderId, shownPriceFen, note } = input;
+  const job = await requireJob({ cipher, userId, jobId });
+  const references = [...new Set(input.candidateIds)].map(getCandidateReference);
+  const candidates = await Promise.all(
+    references.map(async (reference) => {
+      const record = await getRecord(reference);
+      assertAccess(record.jobId === jobId, userId, `${reference.path} through job ${jobId}`);
+      return cipher.decryptRecord(reference.path, record);
+    }),
+  );
+
+  await createServiceOrder({
+    cipher,
+    userId,
+    orderId,
+    shownPriceFen,
+    note,
+    serviceId: DELEGATED_INTERVIEW_SERVICE_ID,
+    companyId: job.companyId,
+    // These two mark the service's materials as provided.
+    answers: {
+      role: `${job.title} × ${candidates.length}`,
+      resumes: candidates.map(({ name }) => name).join('、'),
+    },
+    attachments: [
+      toTextFile(`JD-${job.title}`, job.jd),
+      ...candidates.map(({ name, resumeText }) => toTextFile(name, resumeText)),
+    ],
+  });
+
+  const batch = db.batch();
+  for (const reference of references)
+    batch.update(reference, { orderId, updatedAt: getTimestamp() });
+  await batch.commit();
+  return { status: 'ok', result: { orderId } };
+}

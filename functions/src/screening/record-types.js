@@ -1,0 +1,49 @@
+import { AppError, CANDIDATE_STAGES } from '@xincheng/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+
+import { getJobReference, queryCandidates } from './jobs.js';
+import { assertAccess, requireCompanyAdmin } from '../platform/access.js';
+import { parseInput } from '../platform/callable.js';
+import { findRecord, getTimestamp } from '../platform/documents.js';
+
+// These records belong to a company and name no user, so they outlive an admin's account.
+
+const stagePatchSchema = v.object({ stage: v.picklist(CANDIDATE_STAGES) });
+
+const canRead = ({ userId, record }) => requireCompanyAdmin(userId, record.companyId);
+
+async function applyJobEdit({ transaction, userId, reference, edit }) {
+  assertAccess(edit.action === 'delete', userId, `${edit.action} of ScreeningJob`);
+  const job = await findRecord(reference, transaction);
+  if (!job) return;
+  await requireCompanyAdmin(userId, job.companyId, transaction);
+  const candidates = await transaction.get(queryCandidates(job.id).select());
+  for (const { ref } of candidates.docs) transaction.delete(ref);
+  transaction.delete(reference);
+}
+
+/** An admin's edit is the only way to the stage `rejected`. */
+async function applyCandidateEdit({ transaction, userId, reference, edit }) {
+  assertAccess(edit.action !== 'create', userId, 'create of Candidate');
+  const candidate = await findRecord(reference, transaction);
+  if (!candidate && edit.action === 'delete') return;
+  if (!candidate) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+  await requireCompanyAdmin(userId, candidate.companyId, transaction);
+
+  const updatedAt = getTimestamp();
+  if (edit.action === 'update') {
+    transaction.update(reference, { ...parseInput(stagePatchSchema, edit.patch), updatedAt });
+    return;
+  }
+  transaction.delete(reference);
+  transaction.update(getJobReference(candidate.jobId), {
+    candidateCount: FieldValue.increment(-1),
+    updatedAt,
+  });
+}
+
+export const SCREENING_RECORD_TYPES = [
+  { collection: 'ScreeningJob', canRead, applyEdit: applyJobEdit },
+  { collection: 'Candidate', canRead, applyEdit: applyCandidateEdit },
+];
