@@ -31,14 +31,35 @@ service cloud.firestore {
     match /Calculation/{id} { allow read: if isOwner(); }
 
     // Companies and employees
+    match /Company/{companyId} {
+      allow get: if isSignedIn() && request.auth.uid in resource.data.adminIds;
+    }
+    match /Employee/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
+    match /LifeEvent/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
 
     // Benefits wallet
 
     // Advisers and service orders
 
     // Purchases, exams and personality tests
+    match /Purchase/{id} { allow read: if isOwner(); }
+    match /Entitlement/{id} { allow read: if isOwner(); }
+    match /Certificate/{id} { allow read: if isSignedIn(); }
+    match /ExamPaper/{id} { allow read: if isSignedIn(); }
+    // An Entitlement exists while its owner has an unrevoked Purchase of the paper.
+    match /ExamQuestions/{paperId} {
+      allow get: if isSignedIn() && (resource.data.paid == false
+        || exists(/databases/$(database)/documents/Entitlement/$(request.auth.uid + '_' + paperId)));
+    }
+    match /Attempt/{id} { allow read: if isOwner(); }
+    match /PersonalityTest/{id} { allow read: if isSignedIn(); }
+    match /TestResult/{id} { allow read: if isOwner(); }
 
     // Interviews, resumes and candidate screening
+    match /InterviewSession/{id} { allow read: if isOwner(); }
+    match /Resume/{id} { allow read: if isOwner(); }
+    match /ScreeningJob/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
+    match /Candidate/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
 
     // Legal assistant and documents
 

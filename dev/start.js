@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 
 import { ROOT_DIRECTORY } from './backend/emulators.js';
 import { startBackend } from './backend/index.js';
+import { enableConfiguredModel } from './backend/model.js';
 import { DEV_PORTS } from './backend/ports.js';
 import { assertPortsAreFree, runScript, stopProcess } from './backend/processes.js';
 import { seedDemoData } from './seed/index.js';
@@ -22,7 +23,7 @@ function reloadFunctionsOnChange(onExit) {
   }
 }
 
-function printInstructions({ isLan, logPath }) {
+function printInstructions({ isLan, logPath, modelDescription }) {
   const phoneStep = isLan
     ? 'scan the QR code below with Expo Go, on the same network'
     : 'restart with "npm run dev -- --lan", then scan the QR code with Expo Go';
@@ -31,6 +32,7 @@ function printInstructions({ isLan, logPath }) {
   Phone      ${phoneStep}
   Simulator  press i (iOS) or a (Android)
   Browser    http://localhost:${DEV_PORTS.expo}
+  AI model   ${modelDescription}
   Server log ${path.relative(process.cwd(), logPath)}
 Ctrl-C stops everything.
 `);
@@ -40,13 +42,14 @@ await runScript(async (onExit) => {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   await assertPortsAreFree(DEV_PORTS);
 
+  const modelDescription = enableConfiguredModel();
   console.log('Starting the emulators…');
   const host = isLan ? '0.0.0.0' : '127.0.0.1';
   const { logPath } = await startBackend({ onExit, ports: DEV_PORTS, host });
   console.log('Publishing content and demo data…');
   await seedDemoData();
   reloadFunctionsOnChange(onExit);
-  printInstructions({ isLan, logPath });
+  printInstructions({ isLan, logPath, modelDescription });
 
   const expoArguments = ['--go', '--port', DEV_PORTS.expo, '--host', isLan ? 'lan' : 'localhost'];
   const expo = spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...expoArguments], {

@@ -7,6 +7,7 @@ import { AccountPicker, fakeWechatSdk } from './AccountPicker';
 import { browserSecureStore, browserServices } from './browser-services';
 import { createEmulatorClient } from './connect-emulators';
 import { PreviewControls } from './PreviewControls';
+import { fakeBilling, StoreSheet } from './StoreSheet';
 import { App } from '../../mobile/src/App';
 import { monitorConnection } from '../../mobile/src/data/connection';
 import { createEncryptedStorage } from '../../mobile/src/data/encrypted-storage';
@@ -37,6 +38,7 @@ const services = {
   ...(isBrowser && browserServices),
   storage,
   firebase,
+  billing: fakeBilling,
   signInProviders: [createWechatProvider(firebase, fakeWechatSdk)],
 };
 
@@ -44,6 +46,7 @@ monitorConnection(`http://${host}:${ports.auth}/`);
 registerRootComponent(() => (
   <App services={services}>
     <AccountPicker />
+    <StoreSheet />
     <PreviewControls />
   </App>
 ));

@@ -1,3 +1,5 @@
+import { createFakeLlmClient } from './llm-client.js';
+import { createFakeStoreClient } from './store-client.js';
 import { createFakeWechatClient } from './wechat-client.js';
 import { createCipher } from '../../functions/src/platform/cipher.js';
 
@@ -7,6 +9,8 @@ const TEST_ENCRYPTION_KEYS = `1:${Buffer.alloc(32, 'xincheng-test-key').toString
 export function createFakeDependencies() {
   return {
     cipher: createCipher(TEST_ENCRYPTION_KEYS),
+    llmClient: createFakeLlmClient(),
+    storeClients: { apple: createFakeStoreClient(), google: createFakeStoreClient() },
     wechatClient: createFakeWechatClient(),
   };
 }

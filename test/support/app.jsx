@@ -15,6 +15,7 @@ import { navigationRef } from '../../mobile/src/navigation/AppNavigator';
 import { navigateToRoute } from '../../mobile/src/navigation/routes';
 import { createWechatProvider } from '../../mobile/src/services/sign-in/wechat-provider';
 import { SystemDatePicker } from '../../mobile/src/services/SystemDatePicker';
+import { createTestBilling } from '../fakes/billing';
 
 import { AppError, toLocalDate } from '@xincheng/domain';
 
@@ -44,6 +45,7 @@ function createServices({ projectId, overrides }) {
     firebase,
     wechatSdk,
     signInProviders: [createWechatProvider(firebase, wechatSdk)],
+    billing: createTestBilling(),
     DatePicker: SystemDatePicker,
     location: { getCoordinates: jest.fn().mockRejectedValue(locationError) },
     files: { pickFiles: jest.fn(), shareFile: jest.fn(), removeTemporaryFiles: jest.fn() },
