@@ -1,8 +1,8 @@
+import { assertAmount, assertInteger } from './assertions.js';
 import { joinMonth } from '../core/days.js';
 import { assertParameter } from '../core/errors.js';
 import { applyRate, scaleFen } from '../core/money.js';
 import { getNationalPolicy } from '../policy/index.js';
-import { assertAmount, assertInteger } from './assertions.js';
 
 function findBracket(brackets, incomeFen) {
   return brackets.find(({ upToFen }) => upToFen === null || incomeFen <= upToFen);

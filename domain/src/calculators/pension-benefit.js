@@ -1,7 +1,7 @@
-import { scaleFen } from '../core/money.js';
-import { describePolicyPeriod, getNationalPolicy } from '../policy/index.js';
 import { assertAmount, assertInteger, assertNumber } from './assertions.js';
 import { clampBase } from './contributions.js';
+import { scaleFen } from '../core/money.js';
+import { describePolicyPeriod, getNationalPolicy } from '../policy/index.js';
 
 const MIN_WAGE_INDEX = 0.6;
 const MAX_WAGE_INDEX = 3;

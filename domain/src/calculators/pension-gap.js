@@ -1,11 +1,11 @@
-import { countCalendarMonths, joinMonth, splitDay } from '../core/days.js';
-import { applyRate, scaleFen } from '../core/money.js';
-import { getCityPolicy, getNationalPolicy } from '../policy/index.js';
-import { MAX_CONTRIBUTION_YEARS } from '../profile/index.js';
 import { assertAmount, assertInteger, assertNumber } from './assertions.js';
 import { calculateFlexibleCost, clampBase } from './contributions.js';
 import { applyPensionFormula, describePensionPeriod, boundWageIndex } from './pension-benefit.js';
 import { calculateRetirement } from './retirement.js';
+import { countCalendarMonths, joinMonth, splitDay } from '../core/days.js';
+import { applyRate, scaleFen } from '../core/money.js';
+import { getCityPolicy, getNationalPolicy } from '../policy/index.js';
+import { MAX_CONTRIBUTION_YEARS } from '../profile/index.js';
 
 export const MIN_WORKING_AGE = 16;
 export const RETIREMENT_SAVING_YEARS = 20;

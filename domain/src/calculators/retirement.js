@@ -1,3 +1,4 @@
+import { assertChoice, assertDay, assertNumber } from './assertions.js';
 import { addMonthsToDay, countCalendarMonths, splitDay } from '../core/days.js';
 import { assertParameter } from '../core/errors.js';
 import { getNationalPolicy } from '../policy/index.js';
@@ -7,7 +8,6 @@ import {
   MAX_CONTRIBUTION_YEARS,
   WORKER_CATEGORIES,
 } from '../profile/index.js';
-import { assertChoice, assertDay, assertNumber } from './assertions.js';
 
 function assertInput({ birthDate, gender, category, contributionYears, today }) {
   assertDay('today', today);

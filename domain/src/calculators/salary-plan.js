@@ -1,9 +1,9 @@
-import { joinMonth, splitDay } from '../core/days.js';
-import { describePolicyPeriod } from '../policy/index.js';
 import { assertAmount, assertDay, assertInteger } from './assertions.js';
 import { calculateBonusTax, calculateBracketTax, getTaxRules } from './income-tax.js';
 import { calculateSalaryYear } from './salary-year.js';
 import { calculateSpecialDeductions } from './special-deductions.js';
+import { joinMonth, splitDay } from '../core/days.js';
+import { describePolicyPeriod } from '../policy/index.js';
 
 const MONTH_INDEXES = Array.from({ length: 12 }, (_, index) => index);
 

@@ -1,10 +1,10 @@
+import { assertAmount, assertInteger } from './assertions.js';
+import { calculateContributionLine, calculateSocialInsurance } from './contributions.js';
+import { calculateCumulativeTax } from './income-tax.js';
 import { joinMonth } from '../core/days.js';
 import { assertParameter } from '../core/errors.js';
 import { sumBy } from '../core/money.js';
 import { getCityPolicy } from '../policy/index.js';
-import { assertAmount, assertInteger } from './assertions.js';
-import { calculateContributionLine, calculateSocialInsurance } from './contributions.js';
-import { calculateCumulativeTax } from './income-tax.js';
 
 function calculateContributions(cityPolicy, baseFen, fundRate) {
   const { minRate, maxRate } = cityPolicy.providentFund;

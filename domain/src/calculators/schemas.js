@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import { MIN_WORKING_AGE } from './pension-gap.js';
+import { COMPARISON_YEARS } from './scheme-comparison.js';
+import { ELDER_SUPPORT_KINDS, HOUSING_KINDS, MAX_CHILD_COUNT } from './special-deductions.js';
 import { cityCodeSchema } from '../cities/index.js';
 import { splitDay } from '../core/days.js';
 import {
@@ -15,9 +18,6 @@ import {
   GENDERS,
   WORKER_CATEGORIES,
 } from '../profile/index.js';
-import { MIN_WORKING_AGE } from './pension-gap.js';
-import { COMPARISON_YEARS } from './scheme-comparison.js';
-import { ELDER_SUPPORT_KINDS, HOUSING_KINDS, MAX_CHILD_COUNT } from './special-deductions.js';
 
 const optionalAmountSchema = v.nullable(amountFenSchema);
 

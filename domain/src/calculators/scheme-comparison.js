@@ -1,5 +1,3 @@
-import { applyRate, scaleFen } from '../core/money.js';
-import { getCityPolicy, getNationalPolicy } from '../policy/index.js';
 import { assertAmount, assertDay, assertInteger } from './assertions.js';
 import { calculateFlexibleCost, calculateSocialInsurance, clampBase } from './contributions.js';
 import {
@@ -8,6 +6,8 @@ import {
   divideAccount,
   getDivisorMonths,
 } from './pension-benefit.js';
+import { applyRate, scaleFen } from '../core/money.js';
+import { getCityPolicy, getNationalPolicy } from '../policy/index.js';
 
 export const COMPARISON_YEARS = Object.freeze({ min: 15, max: 44, initial: 20 });
 

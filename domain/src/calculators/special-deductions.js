@@ -1,6 +1,6 @@
+import { assertAmount, assertChoice, assertInteger } from './assertions.js';
 import { sumBy } from '../core/money.js';
 import { getCityPolicy, getNationalPolicy } from '../policy/index.js';
-import { assertAmount, assertChoice, assertInteger } from './assertions.js';
 
 export const ELDER_SUPPORT_KINDS = ['none', 'only_child', 'shared'];
 // One choice, since rent and mortgage interest cannot both be deducted.

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import { countCalendarMonths } from '../core/days.js';
-import { assertParameter } from '../core/errors.js';
-import { scaleFen } from '../core/money.js';
 import { CITY_POLICY_ROWS } from './city-policy-rows.js';
 import { NATIONAL_POLICY_ROWS, RETIREMENT_RULE_ROWS } from './national-policy-rows.js';
 import { cityPolicySchema, nationalPolicySchema, retirementRuleSchema } from './schemas.js';
+import { countCalendarMonths } from '../core/days.js';
+import { assertParameter } from '../core/errors.js';
+import { scaleFen } from '../core/money.js';
 
 const POLICY_YEAR_MONTHS = 12;
 

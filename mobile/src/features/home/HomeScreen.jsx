@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CalculatorSummary, RetirementHero } from '../calculators';
 import { CityChip } from './CityChip';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
@@ -48,7 +49,9 @@ export function HomeScreen() {
   }));
   return (
     <Page header={<HomeHeader />}>
+      <RetirementHero />
       <TileRow tiles={tiles} />
+      <CalculatorSummary />
     </Page>
   );
 }
