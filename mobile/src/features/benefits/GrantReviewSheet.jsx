@@ -1,0 +1,178 @@
+import { sumBy } from '@xincheng/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { describeRecipients } from './rows';
+import { AmountText, useFormatAmount } from '../../components/AmountText';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { DetailPanel, DetailRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { useIsOnline } from '../../data/connection';
+import { useFormat } from '../../i18n/use-format';
+import { getGrantTitle } from '../wallet';
+
+const sumAmounts = (request) => sumBy(request.recipients, ({ amountFen }) => amountFen);
+
+/** The admin confirms these amounts, so they are never masked. */
+function useFormatReviewedAmount() {
+  const formatAmount = useFormatAmount();
+  return (amountFen) => formatAmount(amountFen, { isMaskable: false });
+}
+
+function ReviewDetails({ request, availableFen }) {
+  const { t } = useTranslation();
+  const formatAmount = useFormatReviewedAmount();
+  const { recipients } = request;
+  const totalFen = sumAmounts(request);
+  const amountsFen = recipients.map(({ amountFen }) => amountFen);
+  const amountRange = new Set([Math.min(...amountsFen), Math.max(...amountsFen)]);
+  return (
+    <>
+      <AmountText amountFen={totalFen} variant="display" isMaskable={false} style={styles.total} />
+      <DetailPanel>
+        <DetailRow label={t('wallet.details.occasion')} value={getGrantTitle(t, request)} />
+        <DetailRow
+          label={t('benefits.review.recipients')}
+          value={describeRecipients(t, recipients[0].name, recipients.length)}
+        />
+        {recipients.length > 1 && (
+          <DetailRow
+            label={t('benefits.grant.amountEach')}
+            value={[...amountRange].map(formatAmount).join(' – ')}
+          />
+        )}
+        <DetailRow label={t('benefits.fee')} value={formatAmount(0)} />
+        {availableFen >= totalFen && (
+          <DetailRow
+            label={t('benefits.review.balanceAfter')}
+            value={formatAmount(availableFen - totalFen)}
+          />
+        )}
+        {availableFen < totalFen && (
+          <DetailRow label={t('benefits.review.balance')} value={formatAmount(availableFen)} />
+        )}
+      </DetailPanel>
+    </>
+  );
+}
+
+/** Returns the `notice`, the main `action` and the optional `dismissal` of the review's state. */
+function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRecipients }) {
+  const { t } = useTranslation();
+  const { formatError, formatTimestamp } = useFormat();
+  const formatAmount = useFormatReviewedAmount();
+  const { error, unconfirmedGrant, isPending, hasBatch, canDiscard, submit, discard } = submission;
+  const shortfallFen = sumAmounts(request) - availableFen;
+
+  if (unconfirmedGrant && !isPending) {
+    const key = hasBatch ? 'accepted' : 'unknown';
+    return {
+      notice: {
+        hue: hasBatch ? 'success' : 'warning',
+        message: t(`benefits.review.${key}.message`),
+      },
+      action: { label: t(`benefits.review.${key}.action`), run: () => submit(unconfirmedGrant) },
+      dismissal: canDiscard && { label: t('benefits.review.discard'), run: discard },
+    };
+  }
+  if (shortfallFen > 0) {
+    const message = t('benefits.review.shortfall', { amount: formatAmount(shortfallFen) });
+    return {
+      notice: { hue: 'danger', message },
+      action: {
+        label: t('benefits.review.topUp'),
+        shouldClose: true,
+        run: () => onTopUp(shortfallFen),
+      },
+    };
+  }
+  if (error?.code === 'wallet_duplicate_grant') {
+    const time = formatTimestamp(error.details.createdAt);
+    return {
+      notice: { hue: 'warning', message: t('benefits.review.duplicate', { time }) },
+      action: {
+        label: t('benefits.review.grantAgain'),
+        run: () => submit({ ...request, isDuplicateConfirmed: true }),
+      },
+    };
+  }
+  const notice = error && { hue: 'danger', message: formatError(error) };
+  if (error?.code === 'wallet_recipient_ineligible') {
+    const run = () => onRemoveRecipients(error.details.employeeIds);
+    return {
+      notice,
+      action: { label: t('benefits.review.removeIneligible'), shouldClose: true, run },
+    };
+  }
+  return { notice, action: { label: t('benefits.review.confirm'), run: () => submit(request) } };
+}
+
+function ReviewFooter({ onClose, ...props }) {
+  const { t } = useTranslation();
+  const { notice, action, dismissal } = useReviewStep(props);
+  const { isPending } = props.submission;
+  const isOnline = useIsOnline();
+
+  function dismissReview() {
+    if (dismissal) dismissal.run();
+    onClose();
+  }
+
+  function runAction() {
+    if (action.shouldClose) onClose();
+    action.run();
+  }
+
+  return (
+    <>
+      {notice && <Notice {...notice} />}
+      {!isOnline && <Notice hue="warning" message={t('errors.offline')} />}
+      <Row align="stretch">
+        <Button
+          label={dismissal ? dismissal.label : t('benefits.review.edit')}
+          variant="neutral"
+          isFlexible
+          isDisabled={isPending}
+          onPress={dismissReview}
+        />
+        <Button
+          label={action.label}
+          isFlexible
+          isLoading={isPending}
+          isDisabled={!isOnline}
+          onPress={runAction}
+        />
+      </Row>
+    </>
+  );
+}
+
+/**
+ * Confirms a grant. `review` is null (closed) or `{ request, availableFen }`, without `availableFen`
+ * for a request that was already sent. `submission` is the result of useGrantSubmission.
+ */
+export function GrantReviewSheet({ review, ...props }) {
+  const { t } = useTranslation();
+  const { submission, onClose } = props;
+  const reviewProps = review && {
+    request: review.request,
+    // Another admin may have granted funds since the sheet opened.
+    availableFen: submission.error?.details?.availableFen ?? review.availableFen,
+  };
+  return (
+    <Sheet
+      isOpen={review !== null}
+      title={t('benefits.review.title')}
+      footer={review && <ReviewFooter {...reviewProps} {...props} />}
+      onClose={() => submission.isPending || onClose()}
+    >
+      {review && <ReviewDetails {...reviewProps} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { textAlign: 'center' },
+});

@@ -1,0 +1,81 @@
+import { formatWalletInviteCode, toChinaDay } from '@xincheng/domain';
+import { setStringAsync } from 'expo-clipboard';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { ErrorNotice, Footnote } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { useFormat } from '../../i18n/use-format';
+import { createStyleHook, RADII, SPACING } from '../../theme';
+import { useCompany } from '../company';
+
+function InviteContent({ invite, replacement }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDay } = useFormat();
+  const { company } = useCompany();
+  const [copiedCode, setCopiedCode] = useState(null);
+  const code = formatWalletInviteCode(invite.code);
+  const day = formatDay(toChinaDay(invite.expiresAt));
+  const isCopied = copiedCode === code;
+
+  async function copyInvitation() {
+    const values = { name: invite.name, company: company.name, code, day };
+    await setStringAsync(t('benefits.invites.invitation', values));
+    setCopiedCode(code);
+  }
+
+  return (
+    <>
+      <Column gap="xs" align="center" style={styles.code}>
+        <AppText variant="largeTitle" tone="accent" selectable>
+          {code}
+        </AppText>
+        <AppText variant="caption" tone="secondary" align="center">
+          {t('benefits.invites.validUntil', { day })}
+        </AppText>
+      </Column>
+      <Footnote>{t('benefits.invites.sheetNote')}</Footnote>
+      <ErrorNotice error={replacement?.error} />
+      <Button
+        label={isCopied ? t('common.copied') : t('benefits.invites.copy')}
+        icon={isCopied ? Check : Copy}
+        onPress={copyInvitation}
+      />
+      {replacement && (
+        <Button
+          label={t('benefits.invites.replace')}
+          variant="neutral"
+          isLoading={replacement.isPending}
+          onPress={replacement.start}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * Shows an invite of `issueWalletInvites`, and is closed without one. The optional `replacement`
+ * is `{ start, isPending, error }`, which voids the code for a new one.
+ */
+export function InviteSheet({ invite, replacement, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={Boolean(invite)}
+      title={invite && t('benefits.invites.sheetTitle', { name: invite.name })}
+      onClose={onClose}
+    >
+      {invite && <InviteContent invite={invite} replacement={replacement} />}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyleHook(({ tints }) => ({
+  code: { padding: SPACING.xl, borderRadius: RADII.card, backgroundColor: tints.accent },
+}));

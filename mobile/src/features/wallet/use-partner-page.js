@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useCallableQuery } from '../../data/use-callable';
+import { useServices } from '../../services/context';
+
+/**
+ * Returns a mutation that opens a page of the payment partner. `createLink(input, returnUrl)`
+ * resolves to `{ url }`, and the partner returns to the deep link `getReturnPath(input)`.
+ * `onReturn(result, input)` gets `paid`, `cancelled`, or undefined when the user closed the page.
+ * That result is a hint: only the partner's event proves a payment.
+ */
+export function usePartnerPage({ getReturnPath, createLink, onReturn, onError }) {
+  const { browser } = useServices();
+  return useMutation({
+    async mutationFn(input) {
+      const returnUrl = browser.createReturnUrl(getReturnPath(input));
+      const { url } = await createLink(input, returnUrl);
+      const returnedUrl = await browser.openSession(url, returnUrl);
+      return { result: returnedUrl ? new URL(returnedUrl).searchParams.get('result') : undefined };
+    },
+    onSuccess: ({ result }, input) => onReturn(result, input),
+    onError,
+  });
+}
+
+const SYNC_INTERVAL_MS = 10_000;
+
+/**
+ * While `isWaiting`, has the server ask the partner about `target` (`{ walletId }`, `{ topUpId }`
+ * or `{ batchId }`), in case a notification is late. The answer arrives through the listeners.
+ */
+export function usePartnerSync(target, isWaiting) {
+  useCallableQuery('syncWithPartner', target, {
+    enabled: isWaiting,
+    refetchInterval: SYNC_INTERVAL_MS,
+  });
+}
