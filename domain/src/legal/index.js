@@ -1,1 +1,2 @@
 export * from './citations.js';
+export * from './questions.js';
