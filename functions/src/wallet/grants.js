@@ -1,0 +1,53 @@
+import { canReceiveGrant, LIMITS } from '@xincheng/domain';
+
+import { tryWithPartner } from './partner-errors.js';
+import { reserveGrants, reserveResentGrants } from './reserve-grants.js';
+import { settleBatch } from './settle-grants.js';
+import { batches, describeEmployee, listRoster } from './store.js';
+import { requireCompanyAdmin } from '../platform/access.js';
+import { getRecord } from '../platform/documents.js';
+
+async function settleAndCount(context, batchId) {
+  await tryWithPartner(settleBatch(context, batchId));
+  const batch = await getRecord(batches.doc(batchId));
+  const { pendingCount, sentCount, failedCount, refundedCount } = batch;
+  return { batchId, pendingCount, sentCount, failedCount, refundedCount };
+}
+
+export async function grantBenefit(context, request) {
+  await reserveGrants(context, request);
+  return settleAndCount(context, request.input.requestId);
+}
+
+export async function resendGrants(context, request) {
+  await reserveResentGrants(context, request);
+  return settleAndCount(context, request.input.requestId);
+}
+
+function countByDepartment(recipients) {
+  const counts = new Map();
+  for (const { department } of recipients) {
+    counts.set(department, (counts.get(department) ?? 0) + 1);
+  }
+  return [...counts].map(([name, recipientCount]) => ({ name, recipientCount }));
+}
+
+/** Expands a department, or everyone, into the recipients that the admin reviews and sends. */
+export async function listGrantRecipients(context, { userId, input }) {
+  await requireCompanyAdmin(userId, input.companyId);
+  const allRecipients = (await listRoster(input.companyId))
+    .filter(canReceiveGrant)
+    .map((employee) => ({
+      ...describeEmployee(employee),
+      isJoined: Boolean(employee.walletUserId),
+    }));
+  const recipients =
+    typeof input.department === 'string'
+      ? allRecipients.filter((recipient) => recipient.department === input.department)
+      : allRecipients;
+  return {
+    recipients: recipients.slice(0, LIMITS.grantRecipientCount),
+    recipientCount: recipients.length,
+    departments: countByDepartment(allRecipients),
+  };
+}
