@@ -141,7 +141,9 @@ function listMonthChecks({ months, entries }) {
 }
 
 function isCheckMet({ actual, expected }) {
-  return Number.isSafeInteger(actual) && (expected === undefined ? actual >= 0 : actual === expected);
+  return (
+    Number.isSafeInteger(actual) && (expected === undefined ? actual >= 0 : actual === expected)
+  );
 }
 
 /** Returns one line for each invariant that the company's records violate. */

@@ -1,3 +1,5 @@
+import { isCurrentEmployee } from '../employees/index.js';
+
 /** Returns what a company can still grant or withdraw. */
 export function getAvailableFen({ fundedFen, reservedFen, grantedFen }) {
   return fundedFen - reservedFen - grantedFen;
@@ -10,5 +12,5 @@ export function isGrantRefundable(grant) {
 
 /** True when `employee` may receive a new grant. */
 export function canReceiveGrant(employee) {
-  return employee.status !== 'left' && !employee.isArchived;
+  return isCurrentEmployee(employee);
 }

@@ -11,6 +11,7 @@ import {
   idSchema,
   monthSchema,
 } from '../core/schemas.js';
+import { employeeIdLast4Schema } from '../employees/index.js';
 
 // Leaves room in a grant's id, which is `<requestId>_<recipient index>`.
 const requestIdSchema = v.pipe(idSchema, v.maxLength(64));
@@ -98,12 +99,7 @@ export const joinWalletSchema = v.object({
       `validation.walletInviteCode?length=${WALLET_INVITE_CODE_LENGTH}`,
     ),
   ),
-  idLast4: v.pipe(
-    createTextSchema(LIMITS.nameLength),
-    v.normalize('NFKC'),
-    v.toUpperCase(),
-    v.regex(/^\d{3}[\dX]$/, 'validation.walletIdLast4'),
-  ),
+  idLast4: employeeIdLast4Schema,
 });
 
 export const unlinkWalletSchema = v.object({ employeeId: idSchema });

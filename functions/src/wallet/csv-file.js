@@ -19,5 +19,9 @@ export async function createCsvFile(name, rows) {
       object: ({ amountFen }) => ({ value: formatCsvAmount(amountFen), escape_formulas: false }),
     },
   });
-  return { name: `${name}.csv`, mimeType: 'text/csv', base64: Buffer.from(text).toString('base64') };
+  return {
+    name: `${name}.csv`,
+    mimeType: 'text/csv',
+    base64: Buffer.from(text).toString('base64'),
+  };
 }

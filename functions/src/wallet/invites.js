@@ -126,9 +126,13 @@ async function consumeAttempt(userId, now) {
   const limit = LIMITS.inviteHourlyAttemptCount;
   const period = now.slice(0, ISO_HOUR_LENGTH);
   if (!(await consumeQuota({ name: 'walletInvite', ownerId: userId, period, limit }))) {
-    throw new AppError('wallet_invite_attempts', `User ${userId} made ${limit} attempts this hour`, {
-      limit,
-    });
+    throw new AppError(
+      'wallet_invite_attempts',
+      `User ${userId} made ${limit} attempts this hour`,
+      {
+        limit,
+      },
+    );
   }
 }
 
@@ -181,10 +185,17 @@ export async function joinWallet({ cipher, getNow }, { userId, input }) {
         throw new AppError('wallet_invite_used', `The invite of employee ${employee.id} is used`);
       }
       if (!company || !isInviteCurrent(invite, company, now)) {
-        throw new AppError('wallet_invite_expired', `The invite of employee ${employee.id} is void`);
+        throw new AppError(
+          'wallet_invite_expired',
+          `The invite of employee ${employee.id} is void`,
+        );
       }
       linkWallet(transaction, { userId, company, employee, wallet, now });
     }
-    return { walletId: employee.id, companyName: company.name, balanceFen: wallet?.balanceFen ?? 0 };
+    return {
+      walletId: employee.id,
+      companyName: company.name,
+      balanceFen: wallet?.balanceFen ?? 0,
+    };
   });
 }

@@ -127,7 +127,8 @@ export function postEntries(transaction, { companyId, entries, now }) {
       ledgerEntries.doc(getEntryId(entry.kind, entry.sourceId)),
       stampAt(now, { ...entry, companyId, changes, month: toChinaMonth(now) }),
     );
-    if (walletTxn) updateWalletBalance(transaction, { companyId, entry, walletTxn, walletFields, now });
+    if (walletTxn)
+      updateWalletBalance(transaction, { companyId, entry, walletTxn, walletFields, now });
   }
 
   // Spending leaves the company's document alone, so payments do not contend with each other.

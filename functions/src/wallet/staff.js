@@ -1,4 +1,4 @@
-import { AppError, getAvailableFen, LIMITS } from '@xincheng/domain';
+import { AppError, FUND_WITHDRAWAL_SERVICE_ID, getAvailableFen, LIMITS } from '@xincheng/domain';
 
 import { syncTopUp, syncWallet } from './events.js';
 import { assertFundsAvailable, assertSameRequest } from './funds.js';
@@ -98,8 +98,11 @@ export function recordWithdrawal({ getNow }, { userId, input }) {
       assertSameRequest(isSame, orderId);
       return;
     }
-    if (record.status === 'cancelled') {
-      throw new AppError('wallet_order_cancelled', `Order ${orderId} is cancelled`);
+    if (record.service !== FUND_WITHDRAWAL_SERVICE_ID || record.status === 'cancelled') {
+      throw new AppError(
+        'wallet_order_ineligible',
+        `Order ${orderId} has service ${record.service} and status ${record.status}`,
+      );
     }
     assertFundsAvailable(company, amountFen);
     const entry = { kind: 'withdrawal', sourceId: orderId, amountFen, reference, actorId: userId };

@@ -31,7 +31,11 @@ export function createPartner({ notificationUrl }) {
 
   /** A wallet's behavior overrides its company's, which overrides the global one. */
   function getBehavior({ companyId, walletId } = {}) {
-    const scopeIds = [GLOBAL_SCOPE_ID, companyId ?? accounts.findWalletCompanyId(walletId), walletId];
+    const scopeIds = [
+      GLOBAL_SCOPE_ID,
+      companyId ?? accounts.findWalletCompanyId(walletId),
+      walletId,
+    ];
     return Object.assign({}, DEFAULT_BEHAVIOR, ...scopeIds.map((id) => behaviors.get(id)));
   }
 
@@ -81,7 +85,8 @@ export function createPartner({ notificationUrl }) {
 
   async function publishEvent(event) {
     const { transactionId } = event;
-    if (getBehavior(event).notifications === 'deliver') await deliverNotification({ transactionId });
+    if (getBehavior(event).notifications === 'deliver')
+      await deliverNotification({ transactionId });
     return { transactionId };
   }
 
