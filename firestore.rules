@@ -40,6 +40,28 @@ service cloud.firestore {
     // Benefits wallet
 
     // Advisers and service orders
+    function isParticipant(record) {
+      return isSignedIn() && (
+        record.advisorId == request.auth.uid
+        || record.clientPath == 'Profile/' + request.auth.uid
+        || (record.clientPath.split('/')[0] == 'Company' && isCompanyAdmin(record.clientPath.split('/')[1]))
+      );
+    }
+
+    match /Service/{id} { allow read: if isSignedIn(); }
+    match /ServiceOrder/{id} { allow read: if isParticipant(resource.data); }
+    match /Thread/{threadId} {
+      function isOwnThread() {
+        return isSignedIn() && threadId == 'user_' + request.auth.uid;
+      }
+
+      allow get: if isOwnThread();
+      allow read: if isParticipant(resource.data);
+      match /Message/{id} {
+        allow read: if isOwnThread()
+          || isParticipant(get(/databases/$(database)/documents/Thread/$(threadId)).data);
+      }
+    }
 
     // Purchases, exams and personality tests
     match /Purchase/{id} { allow read: if isOwner(); }

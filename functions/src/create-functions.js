@@ -42,8 +42,8 @@ const FEATURE_FACTORIES = [
 
 /**
  * Returns every Cloud Function by name. `dependencies` are the cipher and the clients of outside
- * services. A feature factory returns `{ functions, recordTypes, listDeletionBlockers(userId),
- * deleteUserData(userId) }`, of which only `functions` is required.
+ * services. A feature factory returns `{ functions, recordTypes, initializeUserData(userId),
+ * listDeletionBlockers(userId), deleteUserData(userId) }`, of which only `functions` is required.
  */
 export function createFunctions(dependencies) {
   const features = FEATURE_FACTORIES.map((createFeature) => createFeature(dependencies));

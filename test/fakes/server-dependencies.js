@@ -1,5 +1,6 @@
 import { createFakeLlmClient } from './llm-client.js';
 import { createFakeStoreClient } from './store-client.js';
+import { FAKE_TRANSFER_ACCOUNT } from './transfer-account.js';
 import { createFakeWechatClient } from './wechat-client.js';
 import { createCipher } from '../../functions/src/platform/cipher.js';
 
@@ -11,6 +12,7 @@ export function createFakeDependencies() {
     cipher: createCipher(TEST_ENCRYPTION_KEYS),
     llmClient: createFakeLlmClient(),
     storeClients: { apple: createFakeStoreClient(), google: createFakeStoreClient() },
+    transferAccount: FAKE_TRANSFER_ACCOUNT,
     wechatClient: createFakeWechatClient(),
   };
 }

@@ -8,7 +8,7 @@ import { defineCallable } from '../platform/callable.js';
 
 const wechatCodeSchema = v.object({ code: createTextSchema(256) });
 
-/** `features` are the other features, whose data an account deletion removes. */
+/** `features` are the other features, whose data a new account starts with and a deletion removes. */
 export function createAccountFeature({ cipher, wechatClient, features }) {
   return {
     recordTypes: [defineProfileRecordType({ cipher })],
@@ -24,7 +24,7 @@ export function createAccountFeature({ cipher, wechatClient, features }) {
       }),
       createProfile: defineCallable({
         schema: v.object({ role: v.picklist(SELECTABLE_ROLES), termsVersion: daySchema }),
-        handler: createProfile,
+        handler: (request) => createProfile({ ...request, features }),
       }),
       listDeletionBlockers: defineCallable({
         handler: ({ userId }) => listDeletionBlockers({ features, userId }),

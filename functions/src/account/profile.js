@@ -15,7 +15,7 @@ import { toStoredFields } from '../platform/owned-record-type.js';
 const PLAIN_FIELDS = ['displayName', 'cityCode'];
 
 /** Creates the caller's Profile with the chosen role. A repeat call keeps the stored role. */
-export async function createProfile({ userId, input }) {
+export async function createProfile({ features, userId, input }) {
   const reference = getProfileReference(userId);
   const role = await db.runTransaction(async (transaction) => {
     const profile = await findRecord(reference, transaction);
@@ -23,6 +23,7 @@ export async function createProfile({ userId, input }) {
     return (profile ?? input).role;
   });
   await auth.setCustomUserClaims(userId, { role });
+  for (const feature of features) await feature.initializeUserData?.(userId);
 }
 
 export function defineProfileRecordType({ cipher }) {
