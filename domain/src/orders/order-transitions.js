@@ -83,3 +83,13 @@ export function listUpcomingOrderStatuses({ status, pricing }) {
   }[pricing];
   return status === 'cancelled' ? [] : route.slice(route.indexOf(status) + 1);
 }
+
+/** Returns what `order` waits for, or its status when it waits for nothing in particular. */
+export function getOrderStage(order) {
+  if (order.isTransferReported) return 'awaiting_confirmation';
+  if (hasPendingOrderRefund(order)) return 'awaiting_refund';
+  if (['in_progress', 'done', 'cancelled'].includes(order.status)) return order.status;
+  if (order.priceFen === null) return 'awaiting_quote';
+  if (!order.isPriceAccepted) return 'awaiting_acceptance';
+  return isOrderPaymentDue(order) ? 'awaiting_payment' : 'awaiting_start';
+}

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { AppError, applyOrderEvent, getOrderThreadId, isOrderPaymentDue } from '@xincheng/domain';
 
 import { getThreadReference, requireParticipant, writeMessage } from '../advisers/index.js';
-import { assertAccess } from '../platform/access.js';
+import { assertAccess, getProfileReference } from '../platform/access.js';
 import { findRecord, getRecord, getTimestamp } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
@@ -22,7 +22,7 @@ export async function requireOrderAccess(userId, orderId, transaction) {
 }
 
 /** Reads the order's thread, then applies the event to the order and announces it there. */
-async function recordEvent(transaction, order, { senderId = null, ...eventFields }) {
+async function recordEvent(transaction, order, { sender, ...eventFields }) {
   const event = { ...eventFields, at: getTimestamp() };
   const changes = applyOrderEvent(order, event);
   const thread = await getRecord(getThreadReference(getOrderThreadId(order.id)), transaction);
@@ -32,7 +32,8 @@ async function recordEvent(transaction, order, { senderId = null, ...eventFields
     { ...thread, order: { ...thread.order, status: changes.status } },
     {
       id: randomUUID(),
-      senderId,
+      senderId: sender?.id ?? null,
+      senderName: sender?.displayName ?? '',
       senderRole: event.actor,
       text: event.note ?? '',
       event: { action: event.action, priceFen: event.priceFen },
@@ -40,10 +41,11 @@ async function recordEvent(transaction, order, { senderId = null, ...eventFields
   );
 }
 
-export function updateOrder({ userId, input: { orderId, ...eventFields } }) {
-  return db.runTransaction(async (transaction) => {
+export async function updateOrder({ userId, input: { orderId, ...eventFields } }) {
+  const sender = await getRecord(getProfileReference(userId));
+  await db.runTransaction(async (transaction) => {
     const { order, role } = await requireOrderAccess(userId, orderId, transaction);
-    await recordEvent(transaction, order, { ...eventFields, actor: role, senderId: userId });
+    await recordEvent(transaction, order, { ...eventFields, actor: role, sender });
   });
 }
 

@@ -1,1 +1,35 @@
-export const staffFeature = { routes: [] };
+import Inbox from 'lucide-react-native/icons/inbox';
+import Landmark from 'lucide-react-native/icons/landmark';
+
+import { ClientCompaniesScreen } from './ClientCompaniesScreen';
+import { ClientWalletScreen } from './ClientWalletScreen';
+import en from './locales/en.json';
+import zh from './locales/zh.json';
+import { QueueScreen } from './QueueScreen';
+import { StaffToolsScreen } from './StaffToolsScreen';
+import { useAwaitingCount } from './use-queue';
+
+export const staffFeature = {
+  translations: { zh, en },
+  routes: [
+    {
+      name: 'Queue',
+      component: QueueScreen,
+      titleKey: 'staff.queue.title',
+      icon: Inbox,
+      tab: { order: 3, labelKey: 'staff.queue.tab', useBadgeCount: useAwaitingCount },
+    },
+    { name: 'StaffTools', component: StaffToolsScreen, titleKey: 'staff.tools' },
+    {
+      name: 'ClientCompanies',
+      component: ClientCompaniesScreen,
+      titleKey: 'staff.companies.title',
+      descriptionKey: 'staff.companies.description',
+      section: 'staff',
+      order: 10,
+      icon: Landmark,
+      hue: 'pink',
+    },
+    { name: 'ClientWallet', component: ClientWalletScreen, titleKey: 'staff.companies.title' },
+  ].map((route) => ({ ...route, roles: ['adviser'], needsConnection: true })),
+};

@@ -1,0 +1,60 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Boxes from 'lucide-react-native/icons/boxes';
+import Building from 'lucide-react-native/icons/building';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import House from 'lucide-react-native/icons/house';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { StatusBadge } from '../../components/Badge';
+import { IconTile } from '../../components/Icon';
+
+const TILES_BY_ICON_NAME = {
+  shield: { icon: ShieldCheck, hue: 'accent' },
+  banknote: { icon: Banknote, hue: 'accent' },
+  undo: { icon: Undo2, hue: 'accent' },
+  coins: { icon: HandCoins, hue: 'pink' },
+  house: { icon: House, hue: 'pink' },
+  users: { icon: Users, hue: 'info' },
+  clock: { icon: Clock, hue: 'info' },
+  boxes: { icon: Boxes, hue: 'info' },
+  interview: { icon: MessagesSquare, hue: 'info' },
+  building: { icon: Building, hue: 'warning' },
+  edit: { icon: FilePen, hue: 'warning' },
+  receipt: { icon: Receipt, hue: 'warning' },
+  badge: { icon: BadgeCheck, hue: 'warning' },
+  scale: { icon: Scale, hue: 'teal' },
+  search: { icon: FileSearch, hue: 'teal' },
+};
+
+// The catalogue can be newer than the installed app.
+const DEFAULT_TILE = { icon: ClipboardList, hue: 'accent' };
+
+const HUES_BY_STATUS = {
+  submitted: 'info',
+  quoted: 'warning',
+  paid: 'teal',
+  in_progress: 'accent',
+  done: 'success',
+  cancelled: 'neutral',
+};
+
+/** The tile of a service. `iconName` is one of SERVICE_ICONS. */
+export function ServiceTile({ iconName, size }) {
+  return <IconTile {...(TILES_BY_ICON_NAME[iconName] ?? DEFAULT_TILE)} size={size} />;
+}
+
+export function OrderStatusBadge({ status }) {
+  const { t } = useTranslation();
+  return <StatusBadge label={t(`orders.statuses.${status}`)} hue={HUES_BY_STATUS[status]} />;
+}

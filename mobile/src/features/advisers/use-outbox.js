@@ -1,0 +1,79 @@
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { AppError, assertUploadSize } from '@xincheng/domain';
+import { randomUUID } from 'expo-crypto';
+import { useCallback } from 'react';
+
+import { readUpload } from '../../components/fields/FileField';
+import { useCallFunction } from '../../data/use-callable';
+import { useStoredValue } from '../../data/use-stored-value';
+
+const MUTATION_KEY = ['sendMessage'];
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+/** Resolves to the file that the user picks, or to null. A file that cannot be sent is refused. */
+export async function pickAttachment(files) {
+  const [file] = await files.pickFiles({});
+  if (!file) return null;
+  assertUploadSize(file.sizeBytes);
+  if (file.sizeBytes === 0) throw new AppError('attachment_empty', 'The picked file has 0 bytes');
+  return file;
+}
+
+/**
+ * Holds the messages of `threadId` that the server has not confirmed, oldest first, as `entries` of
+ * `{ id, text, file, materialId, isSending, error, canRetry }`. They survive a restart, though a
+ * file's content does not. They are sent in order, and again only when the user retries.
+ */
+export function useOutbox(threadId) {
+  const callFunction = useCallFunction();
+  const { value: storedEntries, isLoading, saveValue } = useStoredValue(`outbox-${threadId}`);
+  const sendingIds = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables.id,
+  });
+
+  const updateEntries = useCallback(
+    (update) =>
+      saveValue((entries) => {
+        const nextEntries = update(entries ?? []);
+        return nextEntries.length > 0 ? nextEntries : null;
+      }),
+    [saveValue],
+  );
+  const removeEntry = useCallback(
+    (id) => updateEntries((entries) => entries.filter((entry) => entry.id !== id)),
+    [updateEntries],
+  );
+
+  const { mutate: sendEntry } = useMutation({
+    mutationKey: MUTATION_KEY,
+    scope: { id: threadId },
+    // A send outlives its screen, and React Query checks on it once every gcTime until it ends.
+    gcTime: 1000,
+    async mutationFn({ id: messageId, text, file, materialId }) {
+      const attachment = file ? await readUpload(file) : undefined;
+      const message = { threadId, messageId, text, attachment, materialId };
+      await callFunction('sendMessage', message, file ? { timeoutMs: UPLOAD_TIMEOUT_MS } : {});
+    },
+    onSuccess: (result, { id }) => removeEntry(id),
+    onError({ code, details }, { id }) {
+      const error = { code, details };
+      updateEntries((entries) =>
+        entries.map((entry) => (entry.id === id ? { ...entry, error } : entry)),
+      );
+    },
+  });
+
+  function addEntry(content) {
+    const entry = { ...content, id: randomUUID() };
+    sendEntry(entry);
+    updateEntries((entries) => [...entries, entry]);
+  }
+
+  const entries = (storedEntries ?? []).map((entry) => ({
+    ...entry,
+    isSending: sendingIds.includes(entry.id),
+    canRetry: !entry.file || Boolean(entry.file.readBase64),
+  }));
+  return { entries, isLoading, addEntry, retryEntry: sendEntry, removeEntry };
+}

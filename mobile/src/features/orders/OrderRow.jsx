@@ -1,0 +1,39 @@
+import { getOrderStage } from '@xincheng/domain';
+import { useTranslation } from 'react-i18next';
+
+import { usePriceText } from './use-services';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { useFormat } from '../../i18n/use-format';
+import { useOpenRoute } from '../../navigation/routes';
+import { OrderStatusBadge, ServiceTile } from '../advisers';
+
+export function OrderRow({ order }) {
+  const { t } = useTranslation();
+  const { formatTimestamp, localizeText } = useFormat();
+  const formatPrice = usePriceText();
+  const openRoute = useOpenRoute();
+  const stage = getOrderStage(order);
+  const subtitleParts = [
+    order.companyId && t('orders.audiences.company'),
+    formatTimestamp(order.createdAt),
+    stage !== order.status && t(`orders.stages.${stage}.title`),
+  ];
+  return (
+    <ListRow
+      leading={<ServiceTile iconName={order.icon} />}
+      title={localizeText(order.serviceName)}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          {order.priceFen !== null && (
+            <AppText variant="strong">{formatPrice(order.priceFen)}</AppText>
+          )}
+          <OrderStatusBadge status={order.status} />
+        </Column>
+      }
+      onPress={() => openRoute('Order', { orderId: order.id })}
+    />
+  );
+}

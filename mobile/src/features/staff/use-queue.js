@@ -1,0 +1,28 @@
+import { ORDER_STATUSES } from '@xincheng/domain';
+
+import { useSession } from '../../data/SessionProvider';
+import { useRecords } from '../../data/use-records';
+
+export const QUEUE_VIEWS = ['awaiting', 'all', ...ORDER_STATUSES];
+
+function listQueueFilters({ view, searchTerm }) {
+  if (searchTerm) return [['searchTerms', 'array-contains', searchTerm]];
+  if (view === 'awaiting') return [['isAwaitingReply', '==', true]];
+  return view === 'all' ? [] : [['order.status', '==', view]];
+}
+
+/** Reads the adviser's threads in `view`, or all that match `searchTerm`, the longest waiting first. */
+export function useQueue(selection) {
+  const { userId } = useSession();
+  return useRecords({
+    collection: 'Thread',
+    filters: [['advisorId', '==', userId], ...listQueueFilters(selection)],
+    orderBy: ['queuedAt', 'asc'],
+    // The badge shows counts up to 99.
+    pageSize: 100,
+  });
+}
+
+export function useAwaitingCount() {
+  return useQueue({ view: 'awaiting' }).records.length;
+}
