@@ -47,3 +47,9 @@ export function recordLifeEvent(admin, employeeId, kind, fields) {
 export function deleteEmployee(admin, employeeId) {
   return admin.edit({ collection: 'Employee', action: 'delete', recordId: employeeId });
 }
+
+/** Returns an upload of a CSV roster. Each line is a name, ID, hire date, department and number. */
+export function createRosterFile(lines) {
+  const text = ['姓名,身份证号,入职日期,部门,工号', ...lines].join('\r\n');
+  return { name: '花名册.csv', base64: Buffer.from(text).toString('base64') };
+}

@@ -1,5 +1,5 @@
-import { addEmployee, createCompany, recordLifeEvent } from '../../../test/support/company.js';
 import { getToday } from '../../../functions/src/platform/documents.js';
+import { addEmployee, createCompany, recordLifeEvent } from '../../../test/support/company.js';
 
 import { addDaysToDay, addMonthsToDay } from '@xincheng/domain';
 

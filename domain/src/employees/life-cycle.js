@@ -17,6 +17,8 @@ export const EMPLOYEE_STATUSES = Object.keys(TRANSITIONS);
 /** The statuses that count towards the headcount and may receive a grant. */
 export const CURRENT_EMPLOYEE_STATUSES = EMPLOYEE_STATUSES.filter((status) => status !== 'left');
 
+export const PROBATION_REMINDER_DAY_COUNT = 30;
+
 export function listAllowedLifeEvents(status) {
   return Object.keys(TRANSITIONS[status]);
 }

@@ -8,7 +8,7 @@ import {
   LIMITS,
 } from '@xincheng/domain';
 
-import { assertCanJoinCompany, writeMembership } from './admins.js';
+import { requireEligibleProfile, writeMembership } from './admins.js';
 import { getCompanyReference, requireCompanyAdmin, setUserRole } from '../platform/access.js';
 import { findRecord, getTimestamp, getToday, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
@@ -54,7 +54,7 @@ export async function joinCompany({ userId, input: { code } }) {
   await countAttempt(userId);
   const inviteReference = getInviteReference(code);
   const companyId = await db.runTransaction(async (transaction) => {
-    await assertCanJoinCompany(transaction, userId);
+    await requireEligibleProfile(transaction, userId);
     const invite = await findRecord(inviteReference, transaction);
     const company =
       invite && (await findRecord(getCompanyReference(invite.companyId), transaction));

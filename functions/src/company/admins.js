@@ -15,13 +15,14 @@ import {
 } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
-/** A user administers at most one company, and an adviser none. */
-export async function assertCanJoinCompany(transaction, userId) {
+/** Returns the Profile if the user may join a company: one at most, and an adviser none. */
+export async function requireEligibleProfile(transaction, userId) {
   const profile = await getRecord(getProfileReference(userId), transaction);
   assertAccess(profile.role !== 'adviser', userId, 'company administration');
   if (profile.companyId) {
     throw new AppError('company_already_joined', `User ${userId} is an admin of a company`);
   }
+  return profile;
 }
 
 /** Writes the company and the role together, so that the app never sees one without the other. */

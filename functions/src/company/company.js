@@ -1,6 +1,6 @@
 import { AppError, createCompanySchema, hasValidCreditCodeChecksum } from '@xincheng/domain';
 
-import { assertCanJoinCompany, writeMembership } from './admins.js';
+import { requireEligibleProfile, writeMembership } from './admins.js';
 import { assertAccess, requireCompanyAdmin, setUserRole } from '../platform/access.js';
 import { parseInput } from '../platform/callable.js';
 import { getTimestamp, getToday, stampDocument } from '../platform/documents.js';
@@ -22,7 +22,7 @@ export async function createCompany({ userId, input }) {
   const fields = parseCompanyFields(input);
   const reference = db.collection('Company').doc();
   await db.runTransaction(async (transaction) => {
-    await assertCanJoinCompany(transaction, userId);
+    const profile = await requireEligibleProfile(transaction, userId);
     transaction.create(
       reference,
       stampDocument({
@@ -34,7 +34,7 @@ export async function createCompany({ userId, input }) {
         fundedFen: 0,
         reservedFen: 0,
         grantedFen: 0,
-        advisorId: null,
+        advisorId: profile.advisorId ?? null,
       }),
     );
     writeMembership(transaction, userId, reference.id);

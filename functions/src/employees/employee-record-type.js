@@ -87,7 +87,8 @@ async function updateDetails(context) {
 function recordLifeEvent(context) {
   const { transaction, employee, edit } = context;
   const event = parseInput(createLifeEventSchema(employee, getToday()), edit.patch.lifeEvent);
-  writeChanges(context, applyLifeEvent(employee, event));
+  const changes = applyLifeEvent(employee, event);
+  writeChanges(context, changes);
   // The app matches this id with the queued edit, to show the event once.
   transaction.create(
     db.doc(`LifeEvent/${edit.operationId}`),
@@ -95,7 +96,7 @@ function recordLifeEvent(context) {
       ...event,
       companyId: employee.companyId,
       employeeId: employee.id,
-      previousStatus: employee.status,
+      isFirstStart: 'hireDate' in changes,
       previousDepartment: employee.department,
     }),
   );

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import {
   CURRENT_EMPLOYEE_STATUSES,
   EMPLOYEE_STATUSES,
@@ -6,6 +7,7 @@ import {
 
 import { useDebouncedValue } from '../../components/fields/SearchField';
 import { useIsOnline } from '../../data/connection';
+import { useSession } from '../../data/SessionProvider';
 import { useRecord, useRecords } from '../../data/use-records';
 
 const PAGE_SIZE = 50;
@@ -33,7 +35,7 @@ function createFilters({ companyId, view = 'current', department, searchKey = ''
   ];
 }
 
-/** Only the list without a search or a department is mirrored, which bounds the mirror's size. */
+/** Only a list without a search or a department is mirrored, which bounds the mirror's size. */
 function createListQuery(criteria) {
   return {
     collection: 'Employee',
@@ -44,53 +46,64 @@ function createListQuery(criteria) {
   };
 }
 
-function matchesFilters(employee, filters) {
-  return filters.every(([field, operator, value]) => {
-    if (operator === 'in') return value.includes(employee[field]);
-    return operator === '==' ? employee[field] === value : employee[field].includes(value);
-  });
+const PREDICATES_BY_OPERATOR = {
+  '==': (fieldValue, value) => fieldValue === value,
+  '>': (fieldValue, value) => fieldValue > value,
+  in: (fieldValue, values) => values.includes(fieldValue),
+  'array-contains': (fieldValues, value) => fieldValues.includes(value),
+};
+
+/** Applies `filters` on the device: a queued edit can move an employee out of a list. */
+function selectMatches(list, filters) {
+  const records = list.records.filter((employee) =>
+    filters.every(([field, operator, value]) =>
+      PREDICATES_BY_OPERATOR[operator](employee[field], value),
+    ),
+  );
+  return { ...list, records };
 }
 
 /**
  * Lists a company's employees in pinyin order, as `useRecords` does. `searchText` is the start of a
  * name, of its pinyin initials or of an employee number, and is debounced here. `view` is one of
  * EMPLOYEE_VIEWS; the default, `current`, holds those who may receive a grant. Offline, it filters
- * the mirrored list of current employees.
+ * the view's mirrored list.
  */
 export function useEmployeeSearch({ companyId, searchText = '', view = 'current', department }) {
   const isOnline = useIsOnline();
   const searchKey = toEmployeeSearchKey(useDebouncedValue(searchText));
   const criteria = { companyId, view, department, searchKey };
-  const offlineView = ['left', 'archived'].includes(view) ? view : 'current';
-  const list = useRecords(createListQuery(isOnline ? criteria : { companyId, view: offlineView }));
-  // A queued edit can also move an employee out of the list.
-  const filters = createFilters(criteria);
-  return { ...list, records: list.records.filter((record) => matchesFilters(record, filters)) };
+  const list = useRecords(createListQuery(isOnline ? criteria : { companyId, view }));
+  return selectMatches(list, createFilters(criteria));
 }
 
 /** Reads one employee as `useRecord` does. Offline it may come from a list, without `idLast4`. */
-export function useEmployee(companyId, employeeId) {
+export function useEmployee(employeeId) {
   const query = useRecord('Employee', employeeId, { withEncryptedFields: true });
+  const queryClient = useQueryClient();
+  const { userId } = useSession();
   const isOffline = query.error?.code === 'offline';
-  const createOfflineQuery = (view) => (isOffline ? createListQuery({ companyId, view }) : null);
-  const mirroredRecord = [
-    ...useRecords(createOfflineQuery('current')).records,
-    ...useRecords(createOfflineQuery('left')).records,
-    ...useRecords(createOfflineQuery('archived')).records,
-  ].find((record) => record.id === employeeId);
-  return mirroredRecord ? { ...query, record: mirroredRecord, error: null } : query;
+  const containsEmployee = ([, data]) => data?.records?.some(({ id }) => id === employeeId);
+  const cachedLists = queryClient.getQueriesData({
+    queryKey: [userId, 'records', { collection: 'Employee' }],
+  });
+  const listKey = isOffline ? cachedLists.find(containsEmployee)?.[0] : null;
+  const list = useRecords(listKey ? listKey.at(-1) : null);
+  const listedRecord = list.records.find(({ id }) => id === employeeId);
+  return listedRecord ? { ...query, record: listedRecord, error: null } : query;
 }
 
-/** Lists the employees on probation, by its end date. Those without an end date come first. */
+/** Lists the employees whose probation has an end date, the earliest first. */
 export function useProbationEmployees(companyId) {
-  return useRecords({
-    collection: 'Employee',
-    filters: [
-      ['companyId', '==', companyId],
-      ['isArchived', '==', false],
-      ['status', '==', 'probation'],
-    ],
-    orderBy: ['probationEndDate', 'asc'],
-    isMirrored: true,
-  });
+  const filters = [
+    ['companyId', '==', companyId],
+    ['isArchived', '==', false],
+    ['status', '==', 'probation'],
+    ['probationEndDate', '>', ''],
+  ];
+  const orderBy = ['probationEndDate', 'asc'];
+  return selectMatches(
+    useRecords({ collection: 'Employee', filters, orderBy, isMirrored: true }),
+    filters,
+  );
 }

@@ -1,0 +1,41 @@
+import {
+  applyLifeEvent,
+  createEmployeeSearchKeys,
+  getInitialEmployeeStatus,
+} from '@xincheng/domain';
+
+import { getToday } from '../../data/clock';
+import { useEditMutation } from '../../data/use-edits';
+
+/**
+ * Returns the edits of an Employee, which queue offline, with `isPending` and `error` of storing
+ * them. Each edit's `localFields` are what the server will derive, so that lists show it at once.
+ */
+export function useEmployeeEdits({ onSuccess }) {
+  const { mutate, isPending, error } = useEditMutation({ onSuccess });
+  const queueEdit = (action, recordId, patch, localFields) =>
+    mutate({ collection: 'Employee', action, recordId, patch, localFields });
+
+  function addEmployee(companyId, fields) {
+    const patch = { ...fields, companyId, status: getInitialEmployeeStatus(fields, getToday()) };
+    const searchKeys = createEmployeeSearchKeys(fields);
+    queueEdit('create', undefined, patch, { searchKeys, isArchived: false, walletUserId: null });
+  }
+
+  function updateEmployee(employee, changes) {
+    const isRenamed = 'name' in changes || 'employeeNumber' in changes;
+    const searchKeys = createEmployeeSearchKeys({ ...employee, ...changes });
+    queueEdit('update', employee.id, changes, isRenamed ? { searchKeys } : {});
+  }
+
+  return {
+    isPending,
+    error,
+    addEmployee,
+    updateEmployee,
+    recordLifeEvent: (employee, lifeEvent) =>
+      queueEdit('update', employee.id, { lifeEvent }, applyLifeEvent(employee, lifeEvent)),
+    deleteEmployee: (employee) => queueEdit('delete', employee.id),
+    restoreEmployee: (employee) => queueEdit('update', employee.id, { isArchived: false }),
+  };
+}
