@@ -10,6 +10,7 @@ import { getEmulatorPorts } from '../../dev/backend/users';
 import { createEmulatorClient } from '../../dev/mobile/connect-emulators';
 import { App } from '../../mobile/src/App';
 import { createEncryptedStorage } from '../../mobile/src/data/encrypted-storage';
+import { getStorageName } from '../../mobile/src/data/user-storage';
 import { FEATURES } from '../../mobile/src/feature-list';
 import { navigationRef } from '../../mobile/src/navigation/AppNavigator';
 import { navigateToRoute } from '../../mobile/src/navigation/routes';
@@ -26,6 +27,8 @@ const secureStore = {
   getItem: async (name) => secureItems.get(name),
   setItem: async (name, value) => secureItems.set(name, value),
 };
+
+const SystemDate = Date;
 
 let runningApp = null;
 
@@ -70,6 +73,7 @@ export async function closeApp() {
 
 export async function resetDevice() {
   await closeApp();
+  globalThis.Date = SystemDate;
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
 }
@@ -143,4 +147,24 @@ export function waitForSheetToClose() {
 /** Returns a picked file for `services.files.pickFiles.mockResolvedValue([file])`. */
 export function createPickedFile(name, buffer) {
   return { name, sizeBytes: buffer.length, readBase64: async () => buffer.toString('base64') };
+}
+
+/** Waits until the offline mirror, which is written at most once a second, contains `text`. */
+export function waitForMirror({ storage, firebase }, text) {
+  const name = getStorageName(firebase.auth.currentUser?.uid ?? 'guest', 'mirror');
+  return waitFor(async () => expect(await storage.getItem(name)).toContain(text));
+}
+
+/** Moves the device's clock to `date`, from where it runs on. Jest's fake timers would stall the SDKs. */
+export function setDeviceDate(date) {
+  const offsetMs = date.getTime() - SystemDate.now();
+  globalThis.Date = class extends SystemDate {
+    constructor(...parts) {
+      super(...(parts.length > 0 ? parts : [SystemDate.now() + offsetMs]));
+    }
+
+    static now() {
+      return SystemDate.now() + offsetMs;
+    }
+  };
 }

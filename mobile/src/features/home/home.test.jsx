@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { createUser, launchApp, press, typeText } from '../../../../test/support/app';
+
+async function pressCityChip(coordinates) {
+  const { location } = await launchApp({ user: await createUser() });
+  if (coordinates) location.getCoordinates.mockResolvedValue(coordinates);
+  await press('选择城市');
+}
+
+test('the city comes from the location', async () => {
+  await pressCityChip({ latitude: 30.25, longitude: 120.16 });
+  expect(await screen.findByRole('button', { name: '杭州' })).toBeOnTheScreen();
+});
+
+test('a denied location leads to the picker, which searches pinyin', async () => {
+  await pressCityChip();
+  await screen.findByText('未获得定位权限，请在下方选择城市。');
+  await typeText('搜索城市或拼音', 'chengd');
+  expect(screen.getByRole('button', { name: '成都' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: '北京' })).toBeNull();
+});
+
+test('a location far from every city leads to the picker', async () => {
+  await pressCityChip({ latitude: 39.47, longitude: 75.99 });
+  expect(await screen.findByText(/^附近没有已收录的城市/)).toBeOnTheScreen();
+});
+
+test('the eye button hides every amount', async () => {
+  await launchApp({
+    user: await createUser({ profile: { cityCode: '110000', monthlyWageFen: 20_000_00 } }),
+  });
+  await screen.findAllByText(/¥/);
+  await press('隐藏金额');
+  expect(screen.queryByText(/¥/)).toBeNull();
+});

@@ -1,0 +1,18 @@
+import { launchApp, openRoute, pickDate, press } from './app';
+
+export const BEIJING_PROFILE = {
+  cityCode: '110000',
+  birthDate: '1985-06-15',
+  gender: 'male',
+  category: 'employee',
+};
+
+/** Opens the retirement calculator from Home and enters a male employee's birth date. */
+export async function enterMaleBirthDate(birthDate, launchOptions) {
+  const services = await launchApp(launchOptions);
+  await openRoute('Calculators');
+  await press(/^退休年龄/);
+  await press('男', 'radio');
+  await pickDate('出生日期', birthDate);
+  return services;
+}
