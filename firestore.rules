@@ -84,7 +84,15 @@ service cloud.firestore {
     match /Candidate/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
 
     // Legal assistant and documents
+    match /LegalThread/{id} { allow read: if isOwner(); }
+    match /LegalThread/{threadId}/LegalMessage/{id} { allow read: if isOwner(); }
+    match /Document/{id} { allow read: if isOwner(); }
 
     // Offer checks, subsidies and partner checks
+    match /OfferCheck/{id} { allow read: if isOwner(); }
+    match /Subsidy/{id} { allow read: if isSignedIn(); }
+    match /FeedPost/{id} { allow read: if isSignedIn(); }
+    match /SubsidyMatch/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
+    match /PartnerCheck/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
   }
 }

@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import { useCurrentRoute } from '../navigation/routes';
 import { createStyleHook, RADII, SPACING } from '../theme';
 import { Column, Divider } from './Layout';
+import { PageScrollView } from './Page';
 import { PageFrame, useContentStyle } from './PageFrame';
 import { EmptyView, LoadingRows, QueryView } from './QueryView';
 import { SyncNotice } from './SyncNotice';
@@ -24,7 +25,8 @@ export function ListPage({
 }) {
   const styles = useStyles();
   const route = useCurrentRoute();
-  const contentStyle = useContentStyle(Boolean(frameProps.footer));
+  const hasFooter = Boolean(frameProps.footer);
+  const contentStyle = useContentStyle(hasFooter);
   const { records } = list;
 
   function renderItem({ item, index }) {
@@ -50,6 +52,7 @@ export function ListPage({
         data={records}
         keyExtractor={(record) => record.id}
         renderItem={renderItem}
+        renderScrollComponent={(props) => <PageScrollView hasFooter={hasFooter} {...props} />}
         onEndReached={list.loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -10,6 +10,12 @@ import { SyncNotice } from './SyncNotice';
 const KEYBOARD_OFFSET = SPACING.xxl + SPACING.lg;
 const FOOTER_HEIGHT = 72;
 
+/** A ScrollView that keeps the focused field above the keyboard and the page's footer. */
+export function PageScrollView({ hasFooter, ...props }) {
+  const bottomOffset = KEYBOARD_OFFSET + (hasFooter ? FOOTER_HEIGHT : 0);
+  return <KeyboardAwareScrollView bottomOffset={bottomOffset} {...props} />;
+}
+
 /** A scrolling screen. It takes PageFrame's props; `needsConnection` defaults to the route's. */
 export function Page({ needsConnection, children, ...frameProps }) {
   const route = useCurrentRoute();
@@ -17,8 +23,8 @@ export function Page({ needsConnection, children, ...frameProps }) {
   const contentStyle = useContentStyle(hasFooter);
   return (
     <PageFrame {...frameProps}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET + (hasFooter ? FOOTER_HEIGHT : 0)}
+      <PageScrollView
+        hasFooter={hasFooter}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}
@@ -27,7 +33,7 @@ export function Page({ needsConnection, children, ...frameProps }) {
           <SyncNotice needsConnection={needsConnection ?? route.needsConnection} />
           {children}
         </Column>
-      </KeyboardAwareScrollView>
+      </PageScrollView>
     </PageFrame>
   );
 }

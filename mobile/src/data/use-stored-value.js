@@ -7,7 +7,8 @@ import { useServices } from '../services/context';
 
 /**
  * A JSON value of the current user in encrypted device storage, such as a draft, which survives a
- * restart. Returns `{ value, isLoading, saveValue }`; `saveValue(null)` removes it.
+ * restart. Returns `{ value, isLoading, saveValue }`; `saveValue` takes the value, null to remove
+ * it, or a function from the current value to the next.
  */
 export function useStoredValue(itemName) {
   const { storage } = useServices();
@@ -23,8 +24,8 @@ export function useStoredValue(itemName) {
   });
 
   const saveValue = useCallback(
-    (value) => {
-      queryClient.setQueryData([userId, 'stored', name], value);
+    (update) => {
+      const value = queryClient.setQueryData([userId, 'stored', name], update);
       return value === null
         ? storage.removeItem(name)
         : storage.setItem(name, JSON.stringify(value));
