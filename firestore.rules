@@ -48,6 +48,7 @@ service cloud.firestore {
       );
     }
 
+    match /Company/{id} { allow read: if isUser(resource.data.advisorId); }
     match /Service/{id} { allow read: if isSignedIn(); }
     match /ServiceOrder/{id} { allow read: if isParticipant(resource.data); }
     match /Thread/{threadId} {

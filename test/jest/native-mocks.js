@@ -1,6 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
-Object.assign(globalThis, globalThis.nodeGlobals);
+Object.assign(globalThis, globalThis.nodeGlobals, { self: globalThis });
+
+// The drawer package triggers this deprecation warning when it loads.
+const { warn } = console;
+console.warn = (message, ...values) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    warn(message, ...values);
+};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -36,6 +36,7 @@ export function createWriteQueue({ storage, userId, sendEdit, onApplied }) {
 
   function saveEdits(nextEdits) {
     publishEdits(nextEdits);
+    if (edits.length === 0) return storage.removeItem(storageName);
     return storage.setItem(storageName, JSON.stringify(edits));
   }
 

@@ -14,7 +14,7 @@ let queue;
 
 async function startQueue(
   sendEdit,
-  storage = { getItem: async () => null, setItem: async () => {} },
+  storage = { getItem: async () => null, setItem: async () => {}, removeItem: async () => {} },
 ) {
   queue = createWriteQueue({ storage, userId: 'user', sendEdit, onApplied() {} });
   await queue.start();
