@@ -38,6 +38,31 @@ service cloud.firestore {
     match /LifeEvent/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
 
     // Benefits wallet
+    function isWalletOwner(walletId) {
+      return isUser(get(/databases/$(database)/documents/Wallet/$(walletId)).data.ownerId);
+    }
+
+    // The app watches a batch or a top-up from before the call that creates it.
+    function isAwaitedDocument() {
+      return isSignedIn() && resource == null;
+    }
+
+    match /Wallet/{id} { allow read: if isOwner(); }
+    // Only the owner, because a WalletTxn names the merchant.
+    match /WalletTxn/{id} { allow read: if isWalletOwner(resource.data.employeeId); }
+    match /Employee/{id} { allow get: if isWalletOwner(id); }
+    match /BenefitGrant/{id} {
+      allow read: if isCompanyAdmin(resource.data.companyId) || isWalletOwner(resource.data.employeeId);
+    }
+    match /BenefitMonth/{id} { allow read: if isCompanyAdmin(resource.data.companyId); }
+    match /GrantBatch/{id} {
+      allow read: if isCompanyAdmin(resource.data.companyId);
+      allow get: if isAwaitedDocument();
+    }
+    match /TopUp/{id} {
+      allow read: if isCompanyAdmin(resource.data.companyId);
+      allow get: if isAwaitedDocument();
+    }
 
     // Advisers and service orders
     function isParticipant(record) {

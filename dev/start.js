@@ -9,6 +9,7 @@ import { startBackend } from './backend/index.js';
 import { enableConfiguredModel } from './backend/model.js';
 import { DEV_PORTS } from './backend/ports.js';
 import { assertPortsAreFree, runScript, stopProcess } from './backend/processes.js';
+import { scheduleWalletRecovery } from './backend/wallet-recovery.js';
 import { seedDemoData } from './seed/index.js';
 import { EXPO_CLI_PATH, getExpoEnvironment } from '../scripts/lib/expo.js';
 
@@ -33,6 +34,7 @@ function printInstructions({ isLan, logPath, modelDescription }) {
   Simulator  press i (iOS) or a (Android)
   Browser    http://localhost:${DEV_PORTS.expo}
   AI model   ${modelDescription}
+  Partner    http://localhost:${DEV_PORTS.partner} (merchant refunds; confirm, reject or hang grants)
   Server log ${path.relative(process.cwd(), logPath)}
 Ctrl-C stops everything.
 `);
@@ -47,7 +49,8 @@ await runScript(async (onExit) => {
   const host = isLan ? '0.0.0.0' : '127.0.0.1';
   const { logPath } = await startBackend({ onExit, ports: DEV_PORTS, host });
   console.log('Publishing content and demo data…');
-  await seedDemoData();
+  const { server } = await seedDemoData();
+  scheduleWalletRecovery(server, onExit);
   reloadFunctionsOnChange(onExit);
   printInstructions({ isLan, logPath, modelDescription });
 

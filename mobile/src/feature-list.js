@@ -20,6 +20,7 @@ import { screeningFeature } from './features/screening';
 import { staffFeature } from './features/staff';
 import { subsidiesFeature } from './features/subsidies';
 import { walletFeature } from './features/wallet';
+import { workspaceFeature } from './features/workspace';
 
 /**
  * Each feature is `{ routes, translations: { zh, en }, backgroundTasks }`. A background task is a
@@ -48,4 +49,5 @@ export const FEATURES = [
   staffFeature,
   subsidiesFeature,
   walletFeature,
+  workspaceFeature,
 ];
