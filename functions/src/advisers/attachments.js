@@ -13,13 +13,19 @@ function listChunkReferences(messageReference, sizeBytes) {
   );
 }
 
-/** Writes `bytes` as encrypted chunks below a message. */
-export function writeAttachment({ transaction, cipher, messageReference, bytes }) {
-  for (const [index, reference] of listChunkReferences(messageReference, bytes.length).entries()) {
-    const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-    const encrypted = cipher.encryptBytes(reference.path, chunk);
-    transaction.create(reference, stampDocument({ encrypted }));
-  }
+/**
+ * Writes `bytes` as encrypted chunks below a message that is yet to be stored. A whole file is too
+ * large for one commit, so the chunks go first: no stored message ever lacks one.
+ */
+export async function writeAttachment({ cipher, messageReference, bytes }) {
+  await Promise.all(
+    listChunkReferences(messageReference, bytes.length).map((reference, index) => {
+      const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+      return reference.set(
+        stampDocument({ encrypted: cipher.encryptBytes(reference.path, chunk) }),
+      );
+    }),
+  );
 }
 
 /** Returns a message's attachment as `{ name, base64 }` to a participant of its thread. */

@@ -34,38 +34,44 @@ async function markMaterialProvided(transaction, thread, materialId) {
   transaction.update(reference, { materials, updatedAt: getTimestamp() });
 }
 
+/** Returns the thread, the sender's role in it, and whether an earlier call stored the message. */
+async function readMessageContext({ userId, threadId, messageId }, transaction) {
+  const { record: thread, role } = await requireParticipant(
+    userId,
+    getThreadReference(threadId),
+    transaction,
+  );
+  const reference = getMessageReference(threadId, messageId);
+  const message = await findRecord(reference, transaction);
+  assertAccess(!message || message.senderId === userId, userId, reference.path);
+  return { thread, role, isStored: message !== null };
+}
+
 /**
  * Adds a participant's message to a thread, once per `messageId`. `attachment` is `{ name, bytes }`,
  * and `materialId` names the material of the thread's order that it provides.
  */
-export async function postMessage({ cipher, userId, threadId, messageId, ...content }) {
-  const { text = '', attachment, materialId } = content;
-  if (attachment) assertAttachmentSize(attachment);
-  const { displayName } = await getRecord(getProfileReference(userId));
-  const senderName = displayName ?? '';
-  const messageReference = getMessageReference(threadId, messageId);
+export async function postMessage({ cipher, text = '', attachment, materialId, ...ids }) {
+  if (attachment) {
+    assertAttachmentSize(attachment);
+    if ((await readMessageContext(ids)).isStored) return;
+    const messageReference = getMessageReference(ids.threadId, ids.messageId);
+    await writeAttachment({ cipher, messageReference, bytes: attachment.bytes });
+  }
 
+  const senderName = (await getRecord(getProfileReference(ids.userId))).displayName ?? '';
   await db.runTransaction(async (transaction) => {
-    const threadReference = getThreadReference(threadId);
-    const { record: thread, role } = await requireParticipant(userId, threadReference, transaction);
-    const storedMessage = await findRecord(messageReference, transaction);
-    if (storedMessage) {
-      assertAccess(storedMessage.senderId === userId, userId, messageReference.path);
-      return;
-    }
-
+    const { thread, role, isStored } = await readMessageContext(ids, transaction);
+    if (isStored) return;
     if (attachment && materialId && thread.order) {
       await markMaterialProvided(transaction, thread, materialId);
-    }
-    if (attachment) {
-      writeAttachment({ transaction, cipher, messageReference, bytes: attachment.bytes });
     }
     writeMessage(
       transaction,
       { ...thread, ...refreshNames(thread, role, senderName) },
       {
-        id: messageId,
-        senderId: userId,
+        id: ids.messageId,
+        senderId: ids.userId,
         senderRole: role,
         senderName,
         text,
