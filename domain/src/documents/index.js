@@ -1,1 +1,2 @@
-export {};
+export * from './engine.js';
+export { DOCUMENT_PARAGRAPH_LENGTH } from './fields.js';

@@ -22,13 +22,13 @@ const SLUGS_BY_TITLE = new Map(
 const TITLE = [...SLUGS_BY_TITLE.keys()].map((title) => title.replace(/[()]/g, '\\$&')).join('|');
 const NUMBER = '[\\d０-９〇零一二两三四五六七八九十百千]+';
 const SUBDIVISION = `第[（(]?${NUMBER}[）)]?[款项]`;
-const CHINESE_ARTICLE = `第?\\s*${NUMBER}\\s*条(?:${SUBDIVISION})*`;
+const CHINESE_ARTICLE = `第?\\s*${NUMBER}(?:、第?${NUMBER})*\\s*条(?:${SUBDIVISION})*`;
 const CHINESE_ARTICLES = `${CHINESE_ARTICLE}(?:[、和及与或]${CHINESE_ARTICLE})*`;
-const ENGLISH_ARTICLES = 'Articles? \\d+(?:(?:, | and | or )\\d+)*';
+const ENGLISH_ARTICLES = 'Articles? \\d+(?:(?:, \\d+)*,? (?:and|or) \\d+)?';
 
 // Citations of a statute that the library knows, or of a guiding case, which has no `title` group.
 const CITATION_PATTERNS = [
-  `(?:《(?:中华人民共和国)?|(?<!《[^》]*))(?<title>${TITLE})》?(?<numbers>${CHINESE_ARTICLES})`,
+  `(?:《(?:中华人民共和国)?|(?<!《[^》]*))(?<title>${TITLE})》?的?(?<numbers>${CHINESE_ARTICLES})`,
   `(?<title>${TITLE}),? (?<numbers>${ENGLISH_ARTICLES})`,
   `(?<numbers>${ENGLISH_ARTICLES}) of the (?<title>${TITLE})(?! [A-Z])`,
   '(?:指导性?案例第?|Guiding Case (?:No\\. ?)?)(?<numbers>\\d+)号?',
@@ -37,7 +37,7 @@ const CITATION_PATTERNS = [
 // Whatever else looks like a citation: an article, a case, a docket number or an unknown statute.
 const OTHER_CITATION_PATTERN = new RegExp(
   [
-    `(?:第|[法典例定释》）])\\s*${NUMBER}\\s*条`,
+    `(?:第|[法典例定释》）])\\s*${NUMBER}(?:[、，,和及与至到~-]第?${NUMBER})*\\s*条`,
     '(?:\\b(?:Art(?:icles?|s?\\.)|Sections?|Case(?: No\\.)?)|§)\\s*\\d',
     `案例第?\\s*${NUMBER}\\s*号|${NUMBER}\\s*号(?:指导性?)?案`,
     '[（(〔[]\\d{4}[）)〕\\]][^，。]{0,16}\\d+号',
