@@ -1,1 +1,29 @@
-export const resumeFeature = { routes: [] };
+import FileText from 'lucide-react-native/icons/file-text';
+
+import en from './locales/en.json';
+import zh from './locales/zh.json';
+import { ResumeScreen } from './ResumeScreen';
+import { ResumesScreen } from './ResumesScreen';
+
+export { KeywordBadges, KeywordCard } from './KeywordCard';
+export { ResumeRow, useResumes } from './ResumesScreen';
+export { ScoreCard, ScorePart } from './ScoreCard';
+export { ScorePartsCard } from './ScorePartsCard';
+
+export const resumeFeature = {
+  translations: { zh, en },
+  routes: [
+    {
+      name: 'Resumes',
+      component: ResumesScreen,
+      titleKey: 'resume.title',
+      descriptionKey: 'resume.description',
+      section: 'career',
+      order: 20,
+      icon: FileText,
+      hue: 'accent',
+      needsConnection: true,
+    },
+    { name: 'Resume', component: ResumeScreen, titleKey: 'resume.title', needsConnection: true },
+  ],
+};

@@ -1,0 +1,110 @@
+import { CANDIDATE_STAGES, LIMITS } from '@xincheng/domain';
+import Headset from 'lucide-react-native/icons/headset';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DelegateSheet } from './DelegateSheet';
+import { JobHero } from './JobHero';
+import { ResumeIntake } from './ResumeIntake';
+import { StageBadge } from './StageBadge';
+import { Button } from '../../components/Button';
+import { ScoreArc } from '../../components/charts/ScoreArc';
+import { ChipFilter } from '../../components/Chip';
+import { ListPage } from '../../components/ListPage';
+import { ListRow } from '../../components/ListRow';
+import { useRecord, useRecords } from '../../data/use-records';
+import { useOpenRoute } from '../../navigation/routes';
+import { DeleteRecordButton, RecordFallbackPage } from '../ai';
+
+function CandidateRow({ candidate }) {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const { id, rank, name, score, stage, matchedKeywords } = candidate;
+  const isRejected = stage === 'rejected';
+  return (
+    <ListRow
+      leading={<ScoreArc score={score} size="small" hue={isRejected ? 'neutral' : undefined} />}
+      title={`${rank}. ${name}`}
+      titleTone={isRejected ? 'tertiary' : undefined}
+      subtitle={matchedKeywords.join(' · ') || t('screening.job.noMatch')}
+      trailing={<StageBadge candidate={candidate} />}
+      onPress={() => openRoute('Candidate', { candidateId: id })}
+    />
+  );
+}
+
+function Ranking({ job }) {
+  const { t } = useTranslation();
+  const [stage, setStage] = useState('all');
+  const [isDelegating, setIsDelegating] = useState(false);
+  const list = useRecords({
+    collection: 'Candidate',
+    filters: [
+      ['companyId', '==', job.companyId],
+      ['jobId', '==', job.id],
+    ],
+    orderBy: ['score', 'desc'],
+    pageSize: LIMITS.candidateCount,
+  });
+  // Candidates with the same score share a rank.
+  const candidates = list.records.map((candidate) => ({
+    ...candidate,
+    rank: list.records.findIndex(({ score }) => score === candidate.score) + 1,
+  }));
+  const shownCandidates = candidates.filter((item) => stage === 'all' || item.stage === stage);
+  const delegableCandidates = candidates.filter(
+    (item) => item.stage !== 'rejected' && !item.orderId,
+  );
+  const stageOptions = [
+    { value: 'all', label: t('common.all') },
+    ...CANDIDATE_STAGES.map((value) => ({ value, label: t(`screening.stages.${value}`) })),
+  ];
+  const hasCandidates = candidates.length > 0;
+
+  return (
+    <ListPage
+      list={{ ...list, records: shownCandidates }}
+      renderRow={(candidate) => <CandidateRow candidate={candidate} />}
+      empty={
+        hasCandidates && {
+          icon: Users,
+          title: t('screening.job.emptyStageTitle'),
+          message: t('screening.job.emptyStageMessage'),
+        }
+      }
+      action={
+        <DeleteRecordButton
+          collection="ScreeningJob"
+          recordId={job.id}
+          title={t('screening.job.deleteTitle')}
+          message={t('screening.job.deleteMessage')}
+        />
+      }
+      footer={
+        delegableCandidates.length > 0 && (
+          <Button
+            label={t('screening.delegation.title')}
+            icon={Headset}
+            onPress={() => setIsDelegating(true)}
+          />
+        )
+      }
+    >
+      <JobHero job={job} candidates={candidates} />
+      <ResumeIntake job={job} candidates={candidates} />
+      {hasCandidates && <ChipFilter options={stageOptions} value={stage} onChange={setStage} />}
+      <DelegateSheet
+        isOpen={isDelegating}
+        jobId={job.id}
+        candidates={delegableCandidates}
+        onClose={() => setIsDelegating(false)}
+      />
+    </ListPage>
+  );
+}
+
+export function ScreeningScreen({ route: { params } }) {
+  const query = useRecord('ScreeningJob', params.jobId, { withEncryptedFields: true });
+  return query.record ? <Ranking job={query.record} /> : <RecordFallbackPage query={query} />;
+}
