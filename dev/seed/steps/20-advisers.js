@@ -37,10 +37,12 @@ async function seedEmployee({ employee, adviser }) {
     '天津参保记录.txt',
     '演示文件：2009 年 7 月至 2012 年 6 月在天津参保。',
   );
+  const identity = createTextFile('身份证.txt', '演示文件，不含证件信息。');
   return seedOrder(
     employee,
     { serviceId: 'personal-insurance', answers: { request: '养老保险从天津转入北京' } },
     [
+      [employee, { attachment: identity, materialId: 'identity' }],
       [employee, { action: 'report_transfer' }],
       [adviser, { action: 'confirm_transfer' }],
       [employee, { text: '这是天津的参保记录。', attachment: record, materialId: 'record' }],

@@ -14,7 +14,7 @@ import { defineCallable, parseInput } from '../platform/callable.js';
 import { findRecord } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
-export { createServiceOrder, deleteClientOrders };
+export { createServiceOrder };
 export {
   recordStorePayment,
   recordStoreRefund,
@@ -22,7 +22,7 @@ export {
   requirePayableOrder,
 } from './update-order.js';
 
-/** Returns the clients that end with the user's account: the user, and a company with no other admin. */
+/** Returns the clients that only this user acts for: the user, and a company with no other admin. */
 async function listDependentClientPaths(userId) {
   const profile = await findRecord(getProfileReference(userId));
   const companyPath = profile?.companyId && getClientPath({ companyId: profile.companyId });

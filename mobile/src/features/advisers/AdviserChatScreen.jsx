@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ParticipantAvatar } from './ParticipantAvatar';
 import { ThreadChat } from './ThreadChat';
-import { useThread } from './use-threads';
+import { usePartyName, useThread } from './use-threads';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Layout';
@@ -36,20 +36,19 @@ function Welcome({ advisorName, onSuggest }) {
 
 /** The user's thread with their adviser. An adviser opens a client's with the param `threadId`. */
 export function AdviserChatScreen({ route }) {
-  const { t } = useTranslation();
   const { userId } = useSession();
   const threadId = route.params?.threadId ?? getUserThreadId(userId);
   const { record: thread } = useThread(threadId);
-  const isOwnThread = threadId === getUserThreadId(userId);
-  const name = thread?.advisorName;
-  const ownTitle = name ? t('advisers.namedAdviser', { name }) : t('advisers.dedicatedAdviser');
+  const formatPartyName = usePartyName();
   return (
     <ThreadChat
       key={threadId}
       threadId={threadId}
       thread={thread}
-      title={isOwnThread ? ownTitle : thread?.clientName || t('advisers.unnamedClient')}
-      renderWelcome={(setDraftText) => <Welcome advisorName={name} onSuggest={setDraftText} />}
+      title={formatPartyName(thread)}
+      renderWelcome={(setDraftText) => (
+        <Welcome advisorName={thread?.advisorName} onSuggest={setDraftText} />
+      )}
     />
   );
 }

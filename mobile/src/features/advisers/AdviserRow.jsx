@@ -1,19 +1,26 @@
 import { sumBy } from '@xincheng/domain';
+import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
 import { ParticipantAvatar } from './ParticipantAvatar';
-import { useOpenThread, useThreadPreview, useUnreadThreads, useUserThread } from './use-threads';
+import {
+  useOpenThread,
+  usePartyName,
+  useThreadPreview,
+  useUnreadThreads,
+  useUserThread,
+} from './use-threads';
 import { CountBadge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/SurfaceCard';
+import { useProfile } from '../../data/use-profile';
 import { useOpenRoute } from '../../navigation/routes';
 
 /** The card of the user's adviser, with a line of `thread` and `unreadCount`. */
 export function AdviserCard({ thread, unreadCount, onPress }) {
   const { t } = useTranslation();
   const formatPreview = useThreadPreview();
-  const name = thread?.advisorName;
-  const title = name ? t('advisers.namedAdviser', { name }) : t('advisers.dedicatedAdviser');
+  const title = usePartyName()(thread);
   const hasUnread = unreadCount > 0;
   return (
     <RowGroup>
@@ -21,7 +28,7 @@ export function AdviserCard({ thread, unreadCount, onPress }) {
         aria-label={
           hasUnread ? t('navigation.unread', { label: title, count: unreadCount }) : undefined
         }
-        leading={<ParticipantAvatar participantRole="adviser" name={name} />}
+        leading={<ParticipantAvatar participantRole="adviser" name={thread?.advisorName} />}
         title={title}
         subtitle={formatPreview(thread)}
         subtitleLineCount={1}
@@ -32,8 +39,23 @@ export function AdviserCard({ thread, unreadCount, onPress }) {
   );
 }
 
-/** Home's card: the adviser, the latest unread message and the unread count of all threads. */
-export function AdviserRow() {
+/** Leads an adviser to their clients' messages, which are not among their own. */
+export function QueueCard() {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Inbox}
+        title={t('advisers.queueLink.title')}
+        subtitle={t('advisers.queueLink.subtitle')}
+        onPress={() => openRoute('Queue')}
+      />
+    </RowGroup>
+  );
+}
+
+function UnreadCard() {
   const openRoute = useOpenRoute();
   const openThread = useOpenThread();
   const userThread = useUserThread();
@@ -46,4 +68,9 @@ export function AdviserRow() {
       onPress={() => (unreadThreads.length > 1 ? openRoute('Messages') : openThread(thread))}
     />
   );
+}
+
+/** Home's card: the adviser, the latest unread message and the unread count of all threads. */
+export function AdviserRow() {
+  return useProfile().role === 'adviser' ? <QueueCard /> : <UnreadCard />;
 }

@@ -1,18 +1,20 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
-import { AdviserCard } from './AdviserRow';
+import { AdviserCard, QueueCard } from './AdviserRow';
 import { ThreadRow } from './ThreadRow';
 import { useClientFilter, useUserThread } from './use-threads';
 import { TextButton } from '../../components/Button';
 import { ListPage } from '../../components/ListPage';
 import { SectionHeading } from '../../components/SurfaceCard';
+import { useProfile } from '../../data/use-profile';
 import { useRecords } from '../../data/use-records';
 import { useOpenRoute } from '../../navigation/routes';
 
 export function MessagesScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
+  const { role } = useProfile();
   const userThread = useUserThread();
   const threads = useRecords({
     collection: 'Thread',
@@ -30,6 +32,7 @@ export function MessagesScreen() {
         action: { label: t('orders.browse'), onPress: () => openRoute('Services') },
       }}
     >
+      {role === 'adviser' && <QueueCard />}
       <AdviserCard
         thread={userThread}
         unreadCount={userThread?.clientUnreadCount}

@@ -9,7 +9,7 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -31,7 +31,7 @@ const TILES_BY_ICON_NAME = {
   interview: { icon: MessagesSquare, hue: 'info' },
   building: { icon: Building, hue: 'warning' },
   edit: { icon: FilePen, hue: 'warning' },
-  receipt: { icon: Receipt, hue: 'warning' },
+  receipt: { icon: ReceiptText, hue: 'warning' },
   badge: { icon: BadgeCheck, hue: 'warning' },
   scale: { icon: Scale, hue: 'teal' },
   search: { icon: FileSearch, hue: 'teal' },

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { OrderStatusBadge, ServiceTile } from './OrderMarks';
 import { ParticipantAvatar } from './ParticipantAvatar';
-import { useOpenThread, useParticipantRole, useThreadPreview } from './use-threads';
+import { useOpenThread, useParticipantRole, usePartyName, useThreadPreview } from './use-threads';
 import { AppText } from '../../components/AppText';
 import { CountBadge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
@@ -13,9 +12,9 @@ import { SPACING } from '../../theme';
 
 /** An order's thread as its client sees it, or any thread as its adviser does. */
 export function ThreadRow({ thread, timestamp }) {
-  const { t } = useTranslation();
   const { formatTimestamp, localizeText } = useFormat();
   const formatPreview = useThreadPreview();
+  const formatPartyName = usePartyName();
   const openThread = useOpenThread();
   const role = useParticipantRole(thread);
   const { order, clientName } = thread;
@@ -31,7 +30,7 @@ export function ThreadRow({ thread, timestamp }) {
       <Column gap="xs" isFlexible>
         <Row gap="sm">
           <AppText variant="strong" numberOfLines={1} style={styles.flexible}>
-            {isAdviser ? clientName || t('advisers.unnamedClient') : serviceName}
+            {isAdviser ? formatPartyName(thread) : serviceName}
           </AppText>
           <AppText variant="caption" tone="tertiary">
             {formatTimestamp(timestamp)}

@@ -12,7 +12,13 @@ export { OrderStatusBadge, ServiceTile } from './OrderMarks';
 export { ThreadChat } from './ThreadChat';
 export { ThreadRow } from './ThreadRow';
 export { pickAttachment, useOutbox } from './use-outbox';
-export { useClientFilter, useOrderEventText, useParticipantRole, useThread } from './use-threads';
+export {
+  useClientFilter,
+  useOrderEventText,
+  useParticipantRole,
+  usePartyName,
+  useThread,
+} from './use-threads';
 
 export const advisersFeature = {
   translations: { zh, en },

@@ -79,3 +79,14 @@ export function useThreadPreview() {
     return text || t('advisers.attachment.preview', { name: attachment.name });
   };
 }
+
+/** Returns `formatPartyName(thread)`: the client to an adviser, and the adviser to a client. */
+export function usePartyName() {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  return (thread) => {
+    if (thread?.advisorId === userId) return thread.clientName || t('advisers.unnamedClient');
+    const name = thread?.advisorName;
+    return name ? t('advisers.namedAdviser', { name }) : t('advisers.dedicatedAdviser');
+  };
+}

@@ -10,23 +10,21 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/SurfaceCard';
 import { useRecord } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
-import { ServiceTile, ThreadChat, useParticipantRole, useThread } from '../advisers';
+import { ServiceTile, ThreadChat, useParticipantRole, usePartyName, useThread } from '../advisers';
 
-function OrderCard({ order }) {
+function OrderCard({ order, thread }) {
   const { t } = useTranslation();
-  const { localizeText } = useFormat();
   const formatPrice = usePriceText();
+  const formatPartyName = usePartyName();
   const openOrderRoute = useOpenOrderRoute(order.id);
   const mainAction = findMainAction(order, useParticipantRole(order));
-  const stageText = t(`orders.stages.${getOrderStage(order)}.title`);
   return (
     <RowGroup>
       <ListRow
         leading={<ServiceTile iconName={order.icon} />}
-        title={localizeText(order.serviceName)}
-        subtitle={
-          order.priceFen === null ? stageText : `${stageText} · ${formatPrice(order.priceFen)}`
-        }
+        title={t(`orders.stages.${getOrderStage(order)}.title`)}
+        subtitle={`${formatPrice(order.priceFen)} · ${formatPartyName(thread)}`}
+        subtitleLineCount={1}
         trailing={mainAction && <StatusBadge label={t(`orders.chat.prompts.${mainAction}`)} />}
         onPress={() => openOrderRoute('Order')}
       />
@@ -35,21 +33,16 @@ function OrderCard({ order }) {
 }
 
 export function OrderChatScreen({ route }) {
-  const { t } = useTranslation();
+  const { localizeText } = useFormat();
   const { orderId } = route.params;
   const threadId = getOrderThreadId(orderId);
   const { record: thread } = useThread(threadId);
   const { record: order } = useRecord('ServiceOrder', orderId);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const name = thread?.advisorName;
-  const titlesByRole = {
-    client: name && t('advisers.namedAdviser', { name }),
-    adviser: thread?.clientName,
-  };
-  const title = titlesByRole[useParticipantRole(thread)] || undefined;
+  const title = order && localizeText(order.serviceName);
   return (
     <ThreadChat key={threadId} threadId={threadId} thread={thread} title={title}>
-      {order && !isKeyboardVisible && <OrderCard order={order} />}
+      {order && !isKeyboardVisible && <OrderCard order={order} thread={thread} />}
     </ThreadChat>
   );
 }

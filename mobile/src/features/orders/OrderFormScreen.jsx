@@ -40,13 +40,6 @@ function MaterialFields({ materials, orderForm: { form, getFiles, setFiles } }) 
             label={formatLabel(material)}
           />
         ))}
-        <BoundField
-          form={form}
-          name="note"
-          as={TextField}
-          label={t('orders.form.note')}
-          isMultiline
-        />
       </SurfaceCard>
       {fileMaterials.length > 0 && (
         <SurfaceCard title={t('orders.form.files')}>
@@ -123,6 +116,13 @@ function OrderForm({ service, company, params }) {
         />
       )}
       <MaterialFields materials={service.materials} orderForm={orderForm} />
+      <BoundField
+        form={orderForm.form}
+        name="note"
+        as={TextField}
+        label={t('orders.form.note')}
+        isMultiline
+      />
       <Footnote>{t(`orders.service.terms.${service.pricing}`)}</Footnote>
       {orderForm.discardSheet}
     </Page>

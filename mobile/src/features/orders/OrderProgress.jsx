@@ -64,7 +64,7 @@ export function OrderTimeline({ order }) {
     id: index,
     title: formatEvent(event),
     caption: formatTimestamp(event.at),
-    note: event.note,
+    note: event.action === 'submit' ? order.note : event.note,
     hue: HUES_BY_ACTION[event.action],
   }));
   const upcomingEntries = listUpcomingOrderStatuses(order).map((status) => ({

@@ -1,4 +1,4 @@
-import { getOrderStage } from '@xincheng/domain';
+import { getOrderStage, toLocalDay } from '@xincheng/domain';
 import { useTranslation } from 'react-i18next';
 
 import { usePriceText } from './use-services';
@@ -11,14 +11,14 @@ import { OrderStatusBadge, ServiceTile } from '../advisers';
 
 export function OrderRow({ order }) {
   const { t } = useTranslation();
-  const { formatTimestamp, localizeText } = useFormat();
+  const { formatShortDay, localizeText } = useFormat();
   const formatPrice = usePriceText();
   const openRoute = useOpenRoute();
   const stage = getOrderStage(order);
   const subtitleParts = [
-    order.companyId && t('orders.audiences.company'),
-    formatTimestamp(order.createdAt),
     stage !== order.status && t(`orders.stages.${stage}.title`),
+    order.companyId && t('orders.audiences.company'),
+    formatShortDay(toLocalDay(new Date(order.createdAt))),
   ];
   return (
     <ListRow

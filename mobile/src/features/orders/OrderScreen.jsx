@@ -40,9 +40,11 @@ function OrderDetails({ order, participantRole }) {
     <>
       <OrderHero order={order} thread={thread} participantRole={participantRole} />
       <RefundNotices refunds={order.refunds} />
-      {isAdviser && isOpen && order.service === FUND_WITHDRAWAL_SERVICE_ID && (
-        <WithdrawalLink companyId={order.companyId} />
-      )}
+      {isAdviser &&
+        order.status === 'in_progress' &&
+        order.service === FUND_WITHDRAWAL_SERVICE_ID && (
+          <WithdrawalLink companyId={order.companyId} />
+        )}
       <OrderTimeline order={order} />
       <OrderMaterials order={order} canUpload={isOpen && !isAdviser} />
       <DetailPanel>

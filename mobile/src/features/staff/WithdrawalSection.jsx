@@ -17,12 +17,16 @@ import { RowGroup, SectionHeading } from '../../components/SurfaceCard';
 import { useSession } from '../../data/SessionProvider';
 import { useRecords } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
+import { useOpenRoute } from '../../navigation/routes';
 
 function RequestRow({ order, availableFen }) {
   const { t } = useTranslation();
   const { formatTimestamp, localizeText } = useFormat();
   const { showSuccess } = useSnackbar();
   const formatAmount = useFormatAmount();
+  const openRoute = useOpenRoute();
+  // Until work starts the company can cancel, so no money moves before that.
+  const isStarted = order.status === 'in_progress';
   const { form, openSheet, sheetProps } = useWalletAction({
     name: 'recordWithdrawal',
     schema: recordWithdrawalSchema,
@@ -35,8 +39,12 @@ function RequestRow({ order, availableFen }) {
         icon={Undo2}
         title={t('staff.withdrawal.request')}
         subtitle={`${order.reference} · ${formatTimestamp(order.createdAt)}`}
-        trailing={<StatusBadge label={t('staff.withdrawal.record')} />}
-        onPress={openSheet}
+        trailing={
+          <StatusBadge
+            label={isStarted ? t('staff.withdrawal.record') : t('orders.chat.prompts.start')}
+          />
+        }
+        onPress={isStarted ? openSheet : () => openRoute('Order', { orderId: order.id })}
       />
       <ConfirmSheet
         title={t('staff.withdrawal.request')}
