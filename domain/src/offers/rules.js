@@ -21,6 +21,9 @@ function defineRule(severity, articleNumbersByStatute) {
   return { severity, citations };
 }
 
+/** The code of a model's finding that no rule describes. It cites nothing and raises no risk. */
+export const OTHER_OFFER_CODE = 'other';
+
 const MISSING_TERM_RULE = defineRule('low', { contract: [17] });
 
 /** Severity and citations by flag code. The severities are this product's, not the law's. */
@@ -62,6 +65,7 @@ export const OFFER_RULES = {
   extra_termination_ground: defineRule('medium', { contractRegulations: [13] }),
   liability_waiver: defineRule('high', { contract: [26] }),
   dispatch_term_short: defineRule('medium', { contract: [58] }),
+  [OTHER_OFFER_CODE]: defineRule('low', {}),
   missing_employer: MISSING_TERM_RULE,
   missing_employee: MISSING_TERM_RULE,
   missing_term: MISSING_TERM_RULE,
@@ -89,11 +93,13 @@ export function createOfferFlag(code, { quote = null, details = {} } = {}) {
   return { code, ...OFFER_RULES[code], quote, details };
 }
 
-/** Keeps the first flag of each code, puts the most severe first, and rates the whole. */
+/** Keeps the first flag of each rule, puts the most severe first, and rates the whole. */
 export function rateOfferFlags(flags) {
   const getRank = (flag) => RISK_LEVELS.indexOf(flag.severity);
+  const getKey = ({ code, quote }) => (code === OTHER_OFFER_CODE ? quote : code);
+  const keys = flags.map(getKey);
   const distinctFlags = flags
-    .filter((flag, index) => flags.findIndex(({ code }) => code === flag.code) === index)
+    .filter((flag, index) => keys.indexOf(getKey(flag)) === index)
     .sort((first, second) => getRank(second) - getRank(first));
   return {
     flags: distinctFlags,

@@ -1,3 +1,36 @@
-export function createSubsidiesFeature() {
-  return { functions: {} };
+import { aiLanguageSchema, idSchema, orderIdSchema, subsidyAnswersSchema } from '@xincheng/domain';
+import * as v from 'valibot';
+
+import { applyForSubsidy } from './applications.js';
+import { draftCaseSummary } from './case-summary.js';
+import { feedPostRecordType } from './feed-posts.js';
+import { refreshSubsidyMatches, subsidyMatchRecordType } from './matches.js';
+import { defineCallable } from '../platform/callable.js';
+
+const applicationSchema = v.object({
+  orderId: orderIdSchema,
+  subsidyId: idSchema,
+  companyId: v.nullish(idSchema, null),
+  answers: v.optional(subsidyAnswersSchema, {}),
+  language: aiLanguageSchema,
+});
+
+export function createSubsidiesFeature({ cipher, llmClient }) {
+  return {
+    functions: {
+      refreshSubsidyMatches: defineCallable({
+        schema: v.object({ companyId: idSchema }),
+        handler: refreshSubsidyMatches,
+      }),
+      applyForSubsidy: defineCallable({
+        schema: applicationSchema,
+        handler: (request) => applyForSubsidy({ ...request, cipher }),
+      }),
+      aiCaseSummary: defineCallable({
+        schema: v.object({ orderId: orderIdSchema, language: aiLanguageSchema }),
+        handler: (request) => draftCaseSummary({ ...request, cipher, llmClient }),
+      }),
+    },
+    recordTypes: [feedPostRecordType, subsidyMatchRecordType],
+  };
 }

@@ -32,7 +32,8 @@ function listDelayPhrases(benefit) {
 }
 
 const PROBATION_WITHOUT_INSURANCE = `试用期?[^,]{0,8}?,?(?:EMPLOYER)?(?:${REFUSE}|无|没有|不含)[^,]{0,6}${INSURANCE}`;
-const ENROLLED_AT_START = /(?:入职|用工|报到)(?:之日|当[月天日]|即|起|首月)[^,]{0,16}(?:社保|社会保险|五险)|(?:继续|照常|同样|均)[^,]{0,4}(?:缴|享)|基数/;
+const ENROLLED_AT_START =
+  /(?:入职|用工|报到)(?:之日|当[月天日]|即|起|首月)[^,]{0,16}(?:社保|社会保险|五险)|(?:继续|照常|同样|均)[^,]{0,4}(?:缴|享)|基数/;
 
 export const CLAUSE_RULES = [
   {
@@ -95,7 +96,8 @@ export const CLAUSE_RULES = [
       `${DOCUMENT}(?!.{0,16}(?:复印|扫描)件[^原]{0,20}$)…(?:统一保管|代为保管|集中保管|代管|扣押|扣留|暂扣|抵押|质押|[押压]在|(?:EMPLOYER|人事部?|人力资源部|行政部)(?:统一)?(?:保管|保存|留存|收存)|(?:离职|期满)[^,]{0,3}(?:[归退返]还|领回|取回))`,
       `(?:扣押|扣留|暂扣|收缴|上交|保管|[押压]|留存|收存)~${DOCUMENT}(?!书?[的及和]?(?:复印|扫描|照片|号))`,
     ),
-    exception: /(?:当场|当即|立即|当[天日]|[验对]后|即时)[^,]{0,3}[归退返]还|复印件[^,原]{0,8}(?:留存|保存|存档|保管)|(?:自行|本人|妥善)保管|留存复印件/,
+    exception:
+      /(?:当场|当即|立即|当[天日]|[验对]后|即时)[^,]{0,3}[归退返]还|复印件[^,原]{0,8}(?:留存|保存|存档|保管)|(?:自行|本人|妥善)保管|留存复印件/,
   },
   {
     code: 'unlawful_penalty',
@@ -107,7 +109,10 @@ export const CLAUSE_RULES = [
       /约定服务期|服务期约定|培训|竞业|保密|秘密|泄[露密]|(?<![向给])(?:甲方|公司|我司)(?:应当?|须|将|需|愿意?)?(?:向[^,]{1,3})?(?:支付|承担|赔偿)[^,]{0,12}违约金|落户|户口|住房|购房|安家费|签字费|特殊待遇|原单位|前雇主/,
     // 违反上述约定 and 服务期 take their subject from the sentence before.
     isViolation: (_, { text, previousText }) =>
-      !(/服务期|上述|前款|本条|该|此|违反|违约的/.test(text) && /培训|竞业|保密|秘密/.test(previousText)),
+      !(
+        /服务期|上述|前款|本条|该|此|违反|违约的/.test(text) &&
+        /培训|竞业|保密|秘密/.test(previousText)
+      ),
   },
   {
     code: 'non_compete_overbroad',
@@ -146,7 +151,8 @@ export const CLAUSE_RULES = [
       `(?<!补充|补充住房)${FUND}(?::无|:?暂?不[缴交予提]|~(?:折现|自理|自行缴))`,
       ...listDelayPhrases(`(?<!补充|补充住房)(?:${FUND}|[五六]险一金)`),
     ),
-    exception: /(?:入职|用工|报到)(?:之日|当[月天日]|即|起|首月)[^,]{0,20}(?:公积金|一金)|基数|非全日制/,
+    exception:
+      /(?:入职|用工|报到)(?:之日|当[月天日]|即|起|首月)[^,]{0,20}(?:公积金|一金)|基数|非全日制/,
     isViolation: isPastEnrollment,
   },
   {
@@ -186,7 +192,8 @@ export const CLAUSE_RULES = [
       '加班~(?:按|照)(?:正常|平时|平日|原|基本)(?:工资|时薪|日薪)(?:标准)?(?:计|发|支付|结算)',
       '(?:节假日|工作日|平时|所有)加班[^,]{0,4}(?:一律|只|仅|均)[^,]{0,4}[调补]休|加班(?:一律|只|仅)[^,]{0,4}[调补]休',
     ),
-    exception: /未经[^,]{0,8}(?:批准|审批|同意|安排)|不定时|休息日加班[^,]{0,8}[调补]休|已安排[调补]休/,
+    exception:
+      /未经[^,]{0,8}(?:批准|审批|同意|安排)|不定时|休息日加班[^,]{0,8}[调补]休|已安排[调补]休/,
   },
   {
     code: 'overtime_unpaid',
@@ -197,7 +204,12 @@ export const CLAUSE_RULES = [
       const percent = unit === '倍' ? value * 100 : Number(value);
       const restDayPercent = /休息日|周末|双休日/.test(day) ? 200 : 150;
       const minPercent = day.includes('假') ? 300 : restDayPercent;
-      return /加班|延长|安排[^,]{0,6}工作/.test(text) && !/基数|额外|另/.test(text) && percent >= 100 && percent < minPercent;
+      return (
+        /加班|延长|安排[^,]{0,6}工作/.test(text) &&
+        !/基数|额外|另/.test(text) &&
+        percent >= 100 &&
+        percent < minPercent
+      );
     },
   },
   {
@@ -219,7 +231,9 @@ export const CLAUSE_RULES = [
     ),
     exception: /额外|福利年假|另[有享]|折算|不满1年/,
     isViolation: (groups, { text }) => {
-      const serviceYears = Number(/(?:工龄|累计工作|工作)已?[满达]?(\d{1,2})年/.exec(text)?.[1] ?? 1);
+      const serviceYears = Number(
+        /(?:工龄|累计工作|工作)已?[满达]?(\d{1,2})年/.exec(text)?.[1] ?? 1,
+      );
       const isSingleTier = text.match(/\d(?:天|个工作日)/g)?.length === 1;
       const tenYearDays = serviceYears >= 10 && isSingleTier ? 10 : 5;
       const minDays = serviceYears >= 20 && isSingleTier ? 15 : tenYearDays;
@@ -245,7 +259,10 @@ export const CLAUSE_RULES = [
     ),
     exception: /^(?:甲方|公司)[^,乙员]{0,10}(?:解除|提前)|脱密/,
     isViolation: (groups, { text }) => {
-      const clause = text.slice(0, text.indexOf(`${groups.count}`)).split(/转正|正式|试用期满/).at(-1);
+      const clause = text
+        .slice(0, text.indexOf(`${groups.count}`))
+        .split(/转正|正式|试用期满/)
+        .at(-1);
       const isProbation = /试用期/.test(clause) && !/提前3[天日]|3个工作日/.test(text);
       return isProbation ? toDays(groups) > 3 : toMonths(groups) > 1;
     },
@@ -268,7 +285,8 @@ export const CLAUSE_RULES = [
       '(?:合同|劳动关系)(?:即|将)?(?:自动|自行|即行)(?:终止|解除)',
       'EMPLOYER(?:可以?|有权)[^,]{0,10}随时(?:终止|解除|辞退)',
     ),
-    exception: /试用|期满|届满|到期|退休|死亡|破产|吊销|法定|录用条件|培训或|严重|四十四条|44条|三十九条|39条|虚假|刑事|以完成|任务完成/,
+    exception:
+      /试用|期满|届满|到期|退休|死亡|破产|吊销|法定|录用条件|培训或|严重|四十四条|44条|三十九条|39条|虚假|刑事|以完成|任务完成/,
   },
   {
     code: 'liability_waiver',

@@ -9,7 +9,8 @@ const MAX_PREFIX_LENGTH = 50;
 const MACROS = {
   EMPLOYER: '(?:甲方|公司|单位|企业|我司|本店|厂方|店方)',
   EMPLOYEE: '(?:乙方|员工|劳动者|职工|本人|个人|你|您)',
-  DURATION: '(?<![\\d.])(?<count>\\d{1,3}(?:\\.\\d{1,2})?)个?(?:自然|工作)?(?<unit>周?年|月|周|星期|天|日)',
+  DURATION:
+    '(?<![\\d.])(?<count>\\d{1,3}(?:\\.\\d{1,2})?)个?(?:自然|工作)?(?<unit>周?年|月|周|星期|天|日)',
   NUMBER: '(?<![\\d.])(?<value>\\d{1,9}(?:\\.\\d{1,2})?)',
   // Words that may stand between a term's name and its value.
   LINK: '(?:[为是共计定暂设自从起止即约由的按:(),]|期限|时间|时长|约定|最长|一般|统一|长达|原则上|首次|固定|入职|报到|用工|之日|某日|开始|计算){0,10}',
@@ -25,7 +26,11 @@ const MACRO_PATTERN = new RegExp(Object.keys(MACROS).join('|'), 'g');
  */
 export function compilePhrases(...sources) {
   return sources.map(
-    (source) => new RegExp(source.replace(MACRO_PATTERN, (name) => MACROS[name]), 'g'),
+    (source) =>
+      new RegExp(
+        source.replace(MACRO_PATTERN, (name) => MACROS[name]),
+        'g',
+      ),
   );
 }
 

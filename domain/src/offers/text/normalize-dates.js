@@ -12,7 +12,10 @@ const RANGE_PATTERNS = [DATE, YEARLESS_DATE].map(
 const START_DATE_PATTERN = new RegExp(
   `(?:入职|报到|到岗|上岗|起始|合同)[^\\d]{0,8}${DATE}|${DATE}[^\\d]{0,8}(?:入职|报到|到岗|上岗)`,
 );
-const OPEN_RANGE_PATTERN = new RegExp(`(试用期|合同期?|期限)([^\\d]{0,10}?)(?:截止?)?[至到]${DATE}`, 'g');
+const OPEN_RANGE_PATTERN = new RegExp(
+  `(试用期|合同期?|期限)([^\\d]{0,10}?)(?:截止?)?[至到]${DATE}`,
+  'g',
+);
 const DATE_PATTERN = new RegExp(`${DATE}|${YEARLESS_DATE}|20\\d\\d年`, 'g');
 const PLACEHOLDER_YEAR = '2001';
 

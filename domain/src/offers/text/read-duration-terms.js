@@ -20,7 +20,9 @@ const TASK_BASED_PHRASES = compilePhrases(
   '以完成.{0,24}为(?:合同)?期限',
   '(?:项目|任务|工程)(?:完成|结束|完工|竣工|验收)~(?:合同~终止|为?止)',
 );
-const DISPATCH_PHRASES = compilePhrases('劳务派遣|派遣(?:制|员工|合同|用工|工|[至到])|派往用工单位');
+const DISPATCH_PHRASES = compilePhrases(
+  '劳务派遣|派遣(?:制|员工|合同|用工|工|[至到])|派往用工单位',
+);
 const NON_COMPETE_PHRASES = compilePhrases(
   '(?:竞业(?:限制|禁止)?|禁业)(?:义务|协议|条款)?(?:期|年限)?LINK(?:[^,\\d]{0,16}后的?)?(?:不超过)?DURATION',
   'DURATION(?:之?内|期)?的?[^\\d]{0,14}(?:竞业|禁业)',
@@ -33,7 +35,8 @@ const NO_COMPENSATION_PHRASES = compilePhrases(
   '(?:[不无未]|没有)(?:予|再|另行?|额外|需|须|向乙方|任何|单独){0,3}(?:支付|给予?|提供|发放|享有)?(?:任何|额外)?(?:竞业限制|竞业|经济){0,2}补偿',
   '补偿[金费]?已?经?(?:包含|包括|含|计入)[在于]?~(?:工资|薪)|(?:工资|薪[资酬]?)中?已(?:包含|包括|含)~补偿|无偿',
 );
-const NON_COMPETE_TOPIC = /竞业|禁业|竞争(?:对手|关系|企业|公司|单位|性)|同行|同类|同业|竞品|[本该同一]行业/;
+const NON_COMPETE_TOPIC =
+  /竞业|禁业|竞争(?:对手|关系|企业|公司|单位|性)|同行|同类|同业|竞品|[本该同一]行业/;
 const AFTER_LEAVING = /离职|离开|辞职|解除|终止|期满/;
 
 function findDuration(sentences, phrases) {
@@ -50,7 +53,9 @@ function findTermType(sentences, hasTermMonths) {
 
 /** Reads the contract term and the probation as `{ [field]: { value, quote } }`. */
 export function readContractTerms(sentences) {
-  const termSentences = sentences.filter(({ text }) => !/竞业|服务期|保密期/.test(text.split(',')[0]));
+  const termSentences = sentences.filter(
+    ({ text }) => !/竞业|服务期|保密期/.test(text.split(',')[0]),
+  );
   const termMonths = findDuration(termSentences, TERM_PHRASES);
   // A sentence about which term allows which probation states the law, not this job's terms.
   const probationSentences = sentences.filter(({ text }) => !/[年月]以上|不满\d/.test(text));
@@ -86,7 +91,8 @@ function findNonCompeteMonths(sentences) {
   const [undated] = listStatements(afterLeaving, UNDATED_NON_COMPETE_PHRASES);
   // Any positive length puts an undated restriction under the compensation rule.
   return (
-    findDuration(afterLeaving, NON_COMPETE_PHRASES) ?? (undated && { value: 1, quote: undated.quote })
+    findDuration(afterLeaving, NON_COMPETE_PHRASES) ??
+    (undated && { value: 1, quote: undated.quote })
   );
 }
 
@@ -100,7 +106,8 @@ export function readNonCompeteTerms(sentences) {
   );
   const [refusal] = listStatements(refusalSentences, NO_COMPENSATION_PHRASES);
   const isCompensated =
-    !refusal && relevantSentences.some(({ text }) => /补偿|[按每]月[^,]{0,16}(?:支付|发放|给)/.test(text));
+    !refusal &&
+    relevantSentences.some(({ text }) => /补偿|[按每]月[^,]{0,16}(?:支付|发放|给)/.test(text));
   const quote = (refusal ?? nonCompeteMonths).quote;
   return {
     nonCompeteMonths,

@@ -15,7 +15,8 @@ const BREAK_PHRASES = compilePhrases(
   '(?:午休|休息|[午用就晚]餐|吃饭)(?:时间)?[为共各:]?NUMBER(?<unit>小时|分钟)',
   'NUMBER(?<unit>小时|分钟)的?(?:午休|休息|[午用就]餐)',
 );
-const HOURS_LINK = '(?:[的为是约需须应要共达:]|平均|正常|标准|实际|累计|工作|上班|在岗|出勤|工时|时间|时长|不少于|不低于|至少|(?<cap>不得?超过)){0,7}';
+const HOURS_LINK =
+  '(?:[的为是约需须应要共达:]|平均|正常|标准|实际|累计|工作|上班|在岗|出勤|工时|时间|时长|不少于|不低于|至少|(?<cap>不得?超过)){0,7}';
 const DAILY_HOURS_PHRASES = compilePhrases(
   `(?:每[天日班]|(?<![\\d息假])日均?|1天|单班)${HOURS_LINK}(?:\\d{1,2}[-至到\\x7e])?NUMBER小时`,
   'NUMBER小时(?:工作制|制|[两二2]班倒|/[天日]|1班)',
@@ -28,7 +29,10 @@ const WORK_DAYS_PHRASES = compilePhrases(
 const NAMED_WEEKS = [
   [7, '(?:周|星期)一[-至到\\x7e](?:周|星期)?[日天七]'],
   [5.5, '大小周|单双休|单双周'],
-  [6, '单休|[做上][六6]休[一1]|(?:周|星期)一[-至到\\x7e](?:周|星期)?六|周休息?1[天日]|周六(?:正常|照常|固定|需要?)上班'],
+  [
+    6,
+    '单休|[做上][六6]休[一1]|(?:周|星期)一[-至到\\x7e](?:周|星期)?六|周休息?1[天日]|周六(?:正常|照常|固定|需要?)上班',
+  ],
   [5, '双休|[做上][五5]休[二2]|(?:周|星期)一[-至到\\x7e](?:周|星期)?五|周休息?2[天日]'],
 ].map(([value, source]) => ({ value, phrases: compilePhrases(source) }));
 const SHORTHAND_PHRASES = compilePhrases(
@@ -53,8 +57,14 @@ function listTimeRanges(text) {
     const start = toHour(...match.slice(1, 4));
     const end = toHour(...match.slice(4, 7));
     const wrapHours = start > 12 || match[4] === '次日' ? 24 : 12;
-    const label = text.slice(Math.max(0, match.index - 6), match.index).split(',').at(-1);
-    const suffix = text.slice(match.index + match[0].length).slice(0, 3).split(/[,(]/)[0];
+    const label = text
+      .slice(Math.max(0, match.index - 6), match.index)
+      .split(',')
+      .at(-1);
+    const suffix = text
+      .slice(match.index + match[0].length)
+      .slice(0, 3)
+      .split(/[,(]/)[0];
     const isBreak = BREAK_LABEL_PATTERN.test(label + suffix);
     return { start, hours: end > start ? end - start : end + wrapHours - start, isBreak };
   });
@@ -107,7 +117,8 @@ function findWorkDays(sentences) {
 /** Reads 996, 007 and the like: the hour of starting, the hour of leaving and the days a week. */
 function readShorthand(sentences) {
   const [statement] = listStatements(sentences, SHORTHAND_PHRASES).filter(
-    ({ text }) => /工作|上班|作息|工时|加班|实行|执行|接受|节奏|模式/.test(text) && !/地[点址]|电话/.test(text),
+    ({ text }) =>
+      /工作|上班|作息|工时|加班|实行|执行|接受|节奏|模式/.test(text) && !/地[点址]|电话/.test(text),
   );
   if (!statement) return {};
   const { groups, quote } = statement;

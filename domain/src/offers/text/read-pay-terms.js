@@ -29,7 +29,8 @@ const HALF_PAY_PHRASES = compilePhrases('试用(?!期?(?:满|后))~(?:工资|薪
 const OTHER_PERCENT_TOPIC = /公积金|绩效|提成|奖金|加班|补偿|社保|完成率|合格率|指标|出勤|业绩/;
 
 function readPeriod(label, suffix) {
-  if (/时薪|每小时|小时(?:工资|计酬|报酬)/.test(label) || /^(?:\/|每|1)小?[时h]/.test(suffix)) return 'hour';
+  if (/时薪|每小时|小时(?:工资|计酬|报酬)/.test(label) || /^(?:\/|每|1)小?[时h]/.test(suffix))
+    return 'hour';
   if (/日薪|日工资|每[天日]/.test(label) || /^(?:\/|每|1)[天日]/.test(suffix)) return 'day';
   if (/周薪|每周|每[件单次]/.test(label) || /^(?:\/|每)[周件单次课节]/.test(suffix)) return 'other';
   return /每年/.test(label) || /^(?:\/|每)年/.test(suffix) ? 'year' : 'month';
@@ -40,7 +41,9 @@ function readKind(label, suffix, hasWageTopic) {
   const [nextWord] = suffix.replace(/^(?:\/月)?的?/, '').matchAll(KIND_PATTERN);
   const word = lastWord ?? (nextWord?.index === 0 ? nextWord : null);
   if (word) return Object.keys(word.groups).find((kind) => word.groups[kind]);
-  const isBare = /^(?:试用期?[间内满]?|转正|正式|之?后|[为是:(则]|调整|每月|每小时){1,6}$/.test(label);
+  const isBare = /^(?:试用期?[间内满]?|转正|正式|之?后|[为是:(则]|调整|每月|每小时){1,6}$/.test(
+    label,
+  );
   return isBare && (hasWageTopic || /试用|转正/.test(label)) ? 'total' : 'other';
 }
 
@@ -51,7 +54,9 @@ function listAmounts({ text, quote }) {
   let labelStart = 0;
   return [...text.matchAll(AMOUNT_PATTERN)].flatMap((match) => {
     const end = match.index + match[0].length;
-    const clauses = text.slice(Math.max(labelStart, match.index - MAX_LABEL_LENGTH), match.index).split(',');
+    const clauses = text
+      .slice(Math.max(labelStart, match.index - MAX_LABEL_LENGTH), match.index)
+      .split(',');
     const label = clauses.at(-1);
     const suffix = text.slice(end, end + 8);
     labelStart = end;
@@ -68,7 +73,9 @@ function listAmounts({ text, quote }) {
 }
 
 function findAnnualWage(amounts) {
-  const annual = amounts.find(({ kind, period }) => kind === 'annual' || (kind === 'total' && period === 'year'));
+  const annual = amounts.find(
+    ({ kind, period }) => kind === 'annual' || (kind === 'total' && period === 'year'),
+  );
   if (!annual) return undefined;
   const paymentCount = Number(/(1[2-8])(?:薪|个月)/.exec(annual.text)?.[1] ?? 12);
   return {
@@ -124,9 +131,12 @@ export function readPayTerms(sentences) {
   const regularWage = findMonthlyWage(amounts.filter(({ isProbation }) => !isProbation));
   const probationWage = findMonthlyWage(amounts.filter(({ isProbation }) => isProbation));
   const statedPercent = findStatedPercent(sentences);
-  const hourly = amounts.find(({ kind, period }) => period === 'hour' && ['total', 'base'].includes(kind));
+  const hourly = amounts.find(
+    ({ kind, period }) => period === 'hour' && ['total', 'base'].includes(kind),
+  );
   const derivedWage = statedPercent && {
-    value: statedPercent.value === 0 ? 0 : Math.round((regularWage?.value * statedPercent.value) / 100),
+    value:
+      statedPercent.value === 0 ? 0 : Math.round((regularWage?.value * statedPercent.value) / 100),
     quote: statedPercent.quote,
   };
   return {

@@ -4,7 +4,7 @@ import { normalizeNumbers } from './normalize-numbers.js';
 const LIST_MARKER_PATTERN =
   /^\s*(?:第[\d一二三四五六七八九十]{1,4}[条章]|[(（][\d一二三四五六七八九十]{1,3}[)）]|[一二三四五六七八九十]{1,3}[、.．]|\d{1,2}(?:\.\d{1,2}){1,2}(?=\s)|\d{1,2}[、)）]|\d{1,2}[.．](?!\d)|[-*•·●■◆#>①-⑳]{1,4})\s*/;
 const FIELD_LABEL_PATTERN = /^[^，,。]{1,10}[:：]/;
-const CELL_SEPARATOR_PATTERN = /[|｜\t]| {2,40}|　/;
+const CELL_SEPARATOR_PATTERN = /[|｜\t]| {2,40}|\u3000/;
 const SENTENCE_PATTERN = /[^。；;！!]+[。；;！!]?/g;
 const LEAD_IN_PATTERN = /(下列|以下|如下|之一)[^:]{0,40}:$/;
 const HEADING_PATTERN = /^[^\d,:]{2,10}:?$/;
@@ -35,7 +35,8 @@ function splitParagraphs(text) {
   const paragraphs = [];
   lines.forEach((line, index) => {
     if (/^[\s|:+=-]*$/.test(line)) return;
-    if (index > 0 && continuesLine(lines[index - 1], line)) paragraphs.push(`${paragraphs.pop()}\n${line}`);
+    if (index > 0 && continuesLine(lines[index - 1], line))
+      paragraphs.push(`${paragraphs.pop()}\n${line}`);
     else paragraphs.push(line);
   });
   return paragraphs;
@@ -95,14 +96,18 @@ export function splitSentences(offerText) {
     const isListItem = LIST_MARKER_PATTERN.test(segment.quote) || /[；;]$/.test(previous.quote);
     if (LEAD_IN_PATTERN.test(previous.text)) leadIn = previous.text;
     else if (/[；;]$/.test(previous.quote) && !leadIn) leadIn = findInlineLeadIn(previous.text);
-    else if (!isListItem || /^(第.{1,4}[条章]|[一二三四五六七八九十]{1,3}、)/.test(segment.quote)) leadIn = '';
+    else if (!isListItem || /^(第.{1,4}[条章]|[一二三四五六七八九十]{1,3}、)/.test(segment.quote))
+      leadIn = '';
 
     const hasHeading =
       HEADING_PATTERN.test(previous.text) &&
       !/[。；;！!]$/.test(previous.quote) &&
       !FIELD_LABEL_PATTERN.test(text);
     const heading = hasHeading ? `${previous.text.replace(':', '')}:` : '';
-    const previousText = segments.slice(Math.max(0, index - 2), index).map((item) => item.text).join();
+    const previousText = segments
+      .slice(Math.max(0, index - 2), index)
+      .map((item) => item.text)
+      .join();
     return { quote: segment.quote, text: heading + text, previousText, leadIn };
   });
 }

@@ -1,0 +1,27 @@
+import { AppError, feedPostSchema } from '@xincheng/domain';
+
+import { assertAccess, requireAdviser } from '../platform/access.js';
+import { parseInput } from '../platform/callable.js';
+import { findRecord, getTimestamp, stampDocument } from '../platform/documents.js';
+
+/** Any adviser may publish, edit or withdraw news. Guides belong to the content publisher. */
+async function applyEdit({ transaction, userId, reference, edit }) {
+  await requireAdviser(userId, transaction);
+  const post = await findRecord(reference, transaction);
+  assertAccess(post?.kind !== 'guide', userId, reference.path);
+  if (edit.action === 'delete') {
+    transaction.delete(reference);
+    return;
+  }
+
+  const fields = parseInput(feedPostSchema, edit.patch);
+  if (post) {
+    transaction.update(reference, { ...fields, updatedAt: getTimestamp() });
+  } else if (edit.action === 'create') {
+    transaction.create(reference, stampDocument({ ...fields, kind: 'news' }));
+  } else {
+    throw new AppError('not_found', `Document ${reference.path} does not exist`);
+  }
+}
+
+export const feedPostRecordType = { collection: 'FeedPost', applyEdit };

@@ -1,0 +1,40 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/Notice';
+import { AiProgress, AiStatusNotice, useAiConsent, useAiMutation } from '../ai';
+
+/** Runs the model's review of a check and shows its state. The rules' flags never wait for it. */
+export function ModelReview({ check, isNew }) {
+  const { t } = useTranslation();
+  const { hasConsent } = useAiConsent();
+  const review = useAiMutation('aiOffer');
+  const shouldStartRef = useRef(isNew && hasConsent && check.reviewStatus === null);
+  const startReview = () => review.start({ checkId: check.id });
+
+  useEffect(() => {
+    if (!shouldStartRef.current) return;
+    shouldStartRef.current = false;
+    startReview();
+  });
+
+  if (review.isPending) return <AiProgress message={t('offers.review.progress')} />;
+  const status = review.data?.status ?? check.reviewStatus;
+  return (
+    <>
+      <ErrorNotice error={review.error} />
+      <AiStatusNotice status={status} isTrimmed={check.isTrimmed} onRetry={startReview} />
+      {status === null && (
+        <Button
+          variant="tonal"
+          icon={Sparkles}
+          label={t('offers.review.start')}
+          onPress={startReview}
+        />
+      )}
+      {review.consentSheet}
+    </>
+  );
+}

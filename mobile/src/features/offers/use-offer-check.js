@@ -1,0 +1,5 @@
+import { useRecord } from '../../data/use-records';
+
+export function useOfferCheck(checkId) {
+  return useRecord('OfferCheck', checkId, { withEncryptedFields: true });
+}
