@@ -6,7 +6,6 @@ import { findTextCitations } from './text-citations.js';
 import { tokenizeText } from './tokenize.js';
 
 const FIELD_BOOSTS = { terms: 2, topic: 1.5, summary: 1, english: 1 };
-const CONCEPT_BOOST = 2;
 const CORE_ARTICLE_BOOST = 1.5;
 
 // Importing this module builds the index, so that no query pays for it.
@@ -19,7 +18,6 @@ const index = new MiniSearch({
   searchOptions: {
     tokenize: (question) => [...new Set(tokenizeText(question))],
     boost: FIELD_BOOSTS,
-    boostTerm: (token) => (token.startsWith('#') ? CONCEPT_BOOST : 1),
     boostDocument: (id) => (entries[id].isCore ? CORE_ARTICLE_BOOST : 1),
     // A long list of terms marks an article that is often asked about, so length costs little.
     bm25: { k: 1.2, b: 0.3, d: 0.5 },
