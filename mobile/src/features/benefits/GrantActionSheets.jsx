@@ -13,7 +13,7 @@ import { Sheet } from '../../components/Sheet';
 import { useCallableMutation } from '../../data/use-callable';
 
 /** Resends the `count` failed grants of `target` (`{ batchId, grantId }`) and opens the new batch. */
-export function ResendSheet({ isOpen, target, count, amountFen, onClose }) {
+export function ResendSheet({ isOpen, target, count, amountFen, onClose, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatAmount = useFormatAmount();
@@ -44,7 +44,9 @@ export function ResendSheet({ isOpen, target, count, amountFen, onClose }) {
       error={resend.error}
       onConfirm={() => resend.mutate({ ...target, requestId })}
       onClose={closeSheet}
-    />
+    >
+      {children}
+    </ConfirmSheet>
   );
 }
 

@@ -11,9 +11,10 @@ import { useFormatAmount } from '../../components/AmountText';
 import { TextButton } from '../../components/Button';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { ListPage } from '../../components/ListPage';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ErrorView, QueryView } from '../../components/QueryView';
+import { useCallableMutation } from '../../data/use-callable';
 import { useRecord, useRecords } from '../../data/use-records';
 import { getGrantTitle, usePartnerSync } from '../wallet';
 
@@ -27,6 +28,22 @@ function GrantRow({ grant, onPress }) {
       trailing={<AmountWithBadge amountFen={grant.amountFen} badge={getGrantBadge(t, grant)} />}
       onPress={onPress}
     />
+  );
+}
+
+function DismissFailuresButton({ batchId, onDismissed }) {
+  const { t } = useTranslation();
+  const dismissal = useCallableMutation('dismissGrantFailures', { onSuccess: onDismissed });
+  return (
+    <>
+      <TextButton
+        label={t('benefits.resend.dismiss')}
+        hue="neutral"
+        isDisabled={dismissal.isPending}
+        onPress={() => dismissal.mutate({ batchId })}
+      />
+      <ErrorNotice error={dismissal.error} />
+    </>
   );
 }
 
@@ -54,7 +71,9 @@ function BatchNotices({ batch }) {
         count={count}
         amountFen={amountFen}
         onClose={() => setIsResending(false)}
-      />
+      >
+        <DismissFailuresButton batchId={batch.id} onDismissed={() => setIsResending(false)} />
+      </ResendSheet>
     </>
   );
 }
@@ -115,7 +134,8 @@ export function GrantBatchScreen({ route }) {
   const { batchId } = route.params;
   const query = useRecord('GrantBatch', batchId);
   const batch = query.record;
-  usePartnerSync({ batchId }, batch?.pendingCount > 0);
+  // The call that created the batch may still be settling it.
+  usePartnerSync({ batchId }, batch?.pendingCount > 0, { isDelayed: true });
   if (batch) return <BatchDetails key={batchId} batch={batch} />;
   return (
     <Page>

@@ -9,9 +9,11 @@ import { Button, TextButton } from '../../components/Button';
 import { ChipFilter } from '../../components/Chip';
 import { FieldMessage } from '../../components/fields/FieldFrame';
 import { SearchField } from '../../components/fields/SearchField';
-import { CheckboxField, CheckMark } from '../../components/fields/ToggleField';
+import { CheckMark } from '../../components/fields/ToggleField';
 import { ListPage } from '../../components/ListPage';
 import { Notice } from '../../components/Notice';
+import { SectionHeading } from '../../components/SurfaceCard';
+import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useCallableQuery } from '../../data/use-callable';
 import { useProfile } from '../../data/use-profile';
 
@@ -27,16 +29,17 @@ function matchesSearch({ name, employeeNumber }, searchText) {
   return normalizeText(`${name} ${employeeNumber}`).includes(normalizeText(searchText));
 }
 
-/** Returns the selection by employee id, and `setSelected(recipients, isSelected)`. */
+/** Returns the `selection` by employee id, `isChanged` and `setSelected(recipients, isSelected)`. */
 function useSelection(initialRecipients) {
   const toEntry = (recipient) => [recipient.employeeId, recipient];
-  const [selection, setSelection] = useState(() => new Map(initialRecipients.map(toEntry)));
+  const [initialSelection] = useState(() => new Map(initialRecipients.map(toEntry)));
+  const [selection, setSelection] = useState(initialSelection);
   function setSelected(recipients, isSelected) {
     const nextSelection = new Map([...selection, ...recipients.map(toEntry)]);
     if (!isSelected) recipients.forEach(({ employeeId }) => nextSelection.delete(employeeId));
     setSelection(nextSelection);
   }
-  return { selection, setSelected };
+  return { selection, isChanged: selection !== initialSelection, setSelected };
 }
 
 function DepartmentFilter({ value, onChange }) {
@@ -56,12 +59,42 @@ function DepartmentFilter({ value, onChange }) {
   return <ChipFilter options={options} value={value} onChange={onChange} />;
 }
 
+function SelectAllHeading({ count, isAllSelected, onChange }) {
+  const { t } = useTranslation();
+  const label = isAllSelected
+    ? t('benefits.recipients.selectNone')
+    : t('benefits.recipients.selectAll');
+  return (
+    <SectionHeading
+      title={t('benefits.people', { count })}
+      variant="strong"
+      accessory={<TextButton label={label} onPress={() => onChange(!isAllSelected)} />}
+    />
+  );
+}
+
+function RecipientOption({ recipient, isSelected, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <PersonRow
+      role="checkbox"
+      aria-checked={isSelected}
+      haptic="selection"
+      person={recipient}
+      note={!recipient.isJoined && t('benefits.notJoined')}
+      trailing={<CheckMark isChecked={isSelected} />}
+      onPress={() => onChange(!isSelected)}
+    />
+  );
+}
+
 /** Chooses employees, starting from the parameter `recipients`, and returns them to Grant. */
 export function GrantRecipientsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [department, setDepartment] = useState(ALL_DEPARTMENTS);
-  const { selection, setSelected } = useSelection(route.params.recipients);
+  const { selection, isChanged, setSelected } = useSelection(route.params.recipients);
+  const { discardSheet, leaveScreen } = useDiscardGuard(isChanged);
   const query = useRecipientQuery(department);
   const { recipients = [], recipientCount = 0 } = query.data ?? {};
   const matches = recipients.filter((recipient) => matchesSearch(recipient, searchText));
@@ -69,6 +102,7 @@ export function GrantRecipientsScreen({ navigation, route }) {
   const limit = LIMITS.grantRecipientCount;
   const isOverLimit = selection.size > limit;
   const selectedRecipients = [...selection.values()];
+  const returnSelection = () => navigation.popTo('Grant', { recipients: selectedRecipients });
 
   const emptyRoster = {
     icon: Users,
@@ -97,27 +131,20 @@ export function GrantRecipientsScreen({ navigation, route }) {
       }
       list={{ ...query, records: matches.map((match) => ({ ...match, id: match.employeeId })) }}
       empty={recipientCount === 0 ? emptyRoster : emptySearch}
-      renderRow={(recipient) => {
-        const isSelected = selection.has(recipient.employeeId);
-        return (
-          <PersonRow
-            role="checkbox"
-            aria-checked={isSelected}
-            haptic="selection"
-            person={recipient}
-            note={!recipient.isJoined && t('benefits.notJoined')}
-            trailing={<CheckMark isChecked={isSelected} />}
-            onPress={() => setSelected([recipient], !isSelected)}
-          />
-        );
-      }}
+      renderRow={(recipient) => (
+        <RecipientOption
+          recipient={recipient}
+          isSelected={selection.has(recipient.employeeId)}
+          onChange={(isSelected) => setSelected([recipient], isSelected)}
+        />
+      )}
       footer={
         <>
           <FieldMessage error={isOverLimit && t('validation.grantRecipientsTooMany', { limit })} />
           <Button
             label={t('benefits.recipients.done', { count: selection.size })}
             isDisabled={isOverLimit}
-            onPress={() => navigation.popTo('Grant', { recipients: selectedRecipients })}
+            onPress={() => leaveScreen(returnSelection)}
           />
         </>
       }
@@ -130,12 +157,13 @@ export function GrantRecipientsScreen({ navigation, route }) {
       <DepartmentFilter value={department} onChange={setDepartment} />
       {isTruncated && <Notice message={t('benefits.recipients.truncated', { limit })} />}
       {matches.length > 0 && !isTruncated && (
-        <CheckboxField
-          label={t('benefits.recipients.selectAll', { count: matches.length })}
-          value={matches.every(({ employeeId }) => selection.has(employeeId))}
+        <SelectAllHeading
+          count={matches.length}
+          isAllSelected={matches.every(({ employeeId }) => selection.has(employeeId))}
           onChange={(isSelected) => setSelected(matches, isSelected)}
         />
       )}
+      {discardSheet}
     </ListPage>
   );
 }

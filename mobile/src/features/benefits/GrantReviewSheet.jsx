@@ -21,6 +21,16 @@ function useFormatReviewedAmount() {
   return (amountFen) => formatAmount(amountFen, { isMaskable: false });
 }
 
+function BalanceRow({ availableFen, totalFen }) {
+  const { t } = useTranslation();
+  const formatAmount = useFormatReviewedAmount();
+  if (totalFen > availableFen) {
+    return <DetailRow label={t('benefits.review.balance')} value={formatAmount(availableFen)} />;
+  }
+  const balanceAfter = formatAmount(availableFen - totalFen);
+  return <DetailRow label={t('benefits.review.balanceAfter')} value={balanceAfter} />;
+}
+
 function ReviewDetails({ request, availableFen }) {
   const { t } = useTranslation();
   const formatAmount = useFormatReviewedAmount();
@@ -44,14 +54,8 @@ function ReviewDetails({ request, availableFen }) {
           />
         )}
         <DetailRow label={t('benefits.fee')} value={formatAmount(0)} />
-        {availableFen >= totalFen && (
-          <DetailRow
-            label={t('benefits.review.balanceAfter')}
-            value={formatAmount(availableFen - totalFen)}
-          />
-        )}
-        {availableFen < totalFen && (
-          <DetailRow label={t('benefits.review.balance')} value={formatAmount(availableFen)} />
+        {availableFen !== undefined && (
+          <BalanceRow availableFen={availableFen} totalFen={totalFen} />
         )}
       </DetailPanel>
     </>
@@ -64,7 +68,7 @@ function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRec
   const { formatError, formatTimestamp } = useFormat();
   const formatAmount = useFormatReviewedAmount();
   const { error, unconfirmedGrant, isPending, hasBatch, canDiscard, submit, discard } = submission;
-  const shortfallFen = sumAmounts(request) - availableFen;
+  const shortfallFen = availableFen === undefined ? 0 : sumAmounts(request) - availableFen;
 
   if (unconfirmedGrant && !isPending) {
     const key = hasBatch ? 'accepted' : 'unknown';

@@ -1,4 +1,4 @@
-import { formatWalletInviteCode, toChinaDay } from '@xincheng/domain';
+import { toChinaDay } from '@xincheng/domain';
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -20,7 +20,7 @@ function InviteContent({ invite, replacement }) {
   const { formatDay } = useFormat();
   const { company } = useCompany();
   const [copiedCode, setCopiedCode] = useState(null);
-  const code = formatWalletInviteCode(invite.code);
+  const { code } = invite;
   const day = formatDay(toChinaDay(invite.expiresAt));
   const isCopied = copiedCode === code;
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { formatWalletInviteCode, WALLET_INVITE_VALID_DAYS } from '@xincheng/domain';
+import { WALLET_INVITE_VALID_DAYS } from '@xincheng/domain';
 import Download from 'lucide-react-native/icons/download';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
@@ -17,7 +17,7 @@ import { Timeline } from '../../components/Timeline';
 import { useCallableMutation } from '../../data/use-callable';
 import { useServices } from '../../services/context';
 import { CompanyGate } from '../company';
-import { OutcomeHeader } from '../wallet';
+import { IconHeading } from '../wallet';
 
 const STEPS = ['issue', 'share', 'join'];
 
@@ -34,7 +34,7 @@ function InviteList({ invites, file }) {
           person={invite}
           trailing={
             <AppText variant="label" tone="accent">
-              {formatWalletInviteCode(invite.code)}
+              {invite.code}
             </AppText>
           }
           onPress={() => setOpenInvite(invite)}
@@ -81,7 +81,7 @@ function CompanyInvites({ companyId }) {
         </>
       }
     >
-      <OutcomeHeader
+      <IconHeading
         icon={Ticket}
         hue="pink"
         title={t('benefits.invites.heading')}

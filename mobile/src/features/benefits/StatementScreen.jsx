@@ -21,9 +21,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useServices } from '../../services/context';
 import { CompanyGate } from '../company';
 
-const toChinaMonth = (timestamp) => toChinaDay(timestamp).slice(0, 7);
-
-function MonthStepper({ month, firstMonth, lastMonth, onChange }) {
+function MonthStepper({ month, lastMonth, onChange }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
   const stepMonth = (monthCount) => onChange(addMonthsToDay(month, monthCount).slice(0, 7));
@@ -34,7 +32,6 @@ function MonthStepper({ month, firstMonth, lastMonth, onChange }) {
         label={t('benefits.statement.previousMonth')}
         tone="accent"
         isPlain
-        isDisabled={month <= firstMonth}
         onPress={() => stepMonth(-1)}
       />
       <AppText variant="strong" aria-live="polite">
@@ -72,7 +69,7 @@ function MonthlyStatement({ company }) {
   const { t, i18n } = useTranslation();
   const { files } = useServices();
   const callFunction = useCallFunction();
-  const [currentMonth] = useState(() => toChinaMonth(new Date().toISOString()));
+  const [currentMonth] = useState(() => toChinaDay(new Date().toISOString()).slice(0, 7));
   const [month, setMonth] = useState(currentMonth);
   const input = { companyId: company.id, month };
   const query = useCallableQuery('getBenefitStatement', input, { gcTime: 0 });
@@ -115,12 +112,7 @@ function MonthlyStatement({ company }) {
         </>
       }
     >
-      <MonthStepper
-        month={month}
-        firstMonth={toChinaMonth(company.createdAt)}
-        lastMonth={currentMonth}
-        onChange={setMonth}
-      />
+      <MonthStepper month={month} lastMonth={currentMonth} onChange={setMonth} />
       {statement && <StatementSummary statement={statement} />}
     </ListPage>
   );

@@ -15,7 +15,7 @@ import { ErrorView, QueryView } from '../../components/QueryView';
 import { useRecord } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
 import { useCompany } from '../company';
-import { OutcomeHeader, usePartnerSync } from '../wallet';
+import { IconHeading, ReferenceRow, usePartnerSync } from '../wallet';
 
 const OUTCOME_ICONS = {
   paid: { icon: Check, hue: 'success' },
@@ -32,7 +32,7 @@ function TopUpDetails({ topUp, outcome }) {
   const { amountFen, reference, paidAt, createdAt } = topUp;
   return (
     <>
-      <OutcomeHeader
+      <IconHeading
         {...OUTCOME_ICONS[outcome]}
         title={t(`benefits.topUp.outcomes.${outcome}.title`)}
         amountFen={amountFen}
@@ -40,9 +40,7 @@ function TopUpDetails({ topUp, outcome }) {
       />
       <DetailPanel>
         <DetailRow label={t('wallet.details.time')} value={formatTimestamp(paidAt ?? createdAt)} />
-        {Boolean(reference) && (
-          <DetailRow label={t('wallet.details.transactionId')} value={reference} />
-        )}
+        {Boolean(reference) && <ReferenceRow reference={reference} />}
         <DetailRow label={t('benefits.fee')} value={formatAmount(0, { isMaskable: false })} />
         {company && (
           <DetailRow
@@ -55,7 +53,7 @@ function TopUpDetails({ topUp, outcome }) {
   );
 }
 
-/** Shows the top-up `topUpId`. The parameter `result` is the partner page's hint. */
+/** Shows the top-up `topUpId`. The parameter `result` is set on a return from the partner's page. */
 export function TopUpResultScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { topUpId, result } = route.params;
@@ -69,7 +67,7 @@ export function TopUpResultScreen({ navigation, route }) {
   /** After a payment it skips the filled form, from which the same amount could be paid again. */
   function leaveResult() {
     const isAboveForm = navigation.getState().routes.at(-2)?.name === 'TopUp';
-    navigation.pop(isAboveForm && result === 'paid' ? 2 : 1);
+    navigation.pop(isAboveForm && result !== undefined ? 2 : 1);
   }
 
   const continuePayment = () =>

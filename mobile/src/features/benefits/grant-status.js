@@ -22,6 +22,7 @@ export function getBatchBadge(t, batch) {
     return { label: t('benefits.batch.failedCount', { count }), hue: 'danger' };
   }
   if (batch.sentCount > 0) return { label: t('benefits.batch.complete'), hue: 'success' };
-  const status = batch.refundedCount > 0 ? 'refunded' : 'resent';
+  if (batch.refundedCount > 0) return { label: t('benefits.statuses.refunded'), hue: 'neutral' };
+  const status = batch.resentCount > 0 ? 'resent' : 'failed';
   return { label: t(`benefits.statuses.${status}`), hue: 'neutral' };
 }

@@ -16,6 +16,7 @@ import { TopUpResultScreen } from './TopUpResultScreen';
 import { TopUpScreen } from './TopUpScreen';
 import { TOP_UP_RETURN_PATH } from './use-top-up';
 
+export { BenefitsHubScreen } from './BenefitsHubScreen';
 export { CompanyFundsPanel } from './CompanyFundsPanel';
 export { EmployeeBenefitsPanel } from './EmployeeBenefitsPanel';
 

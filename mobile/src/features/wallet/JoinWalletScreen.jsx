@@ -2,7 +2,7 @@ import { joinWalletSchema } from '@xincheng/domain';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
-import { OutcomeHeader } from './OutcomeHeader';
+import { IconHeading } from './IconHeading';
 import { useSelectedWalletId } from './use-wallets';
 import { Button } from '../../components/Button';
 import { BoundField, useSchemaForm } from '../../components/fields/form';
@@ -46,7 +46,7 @@ export function JoinWalletScreen() {
         </>
       }
     >
-      <OutcomeHeader
+      <IconHeading
         icon={Ticket}
         title={t('wallet.join.heading')}
         message={t('wallet.join.message')}

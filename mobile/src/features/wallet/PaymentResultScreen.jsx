@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OutcomeHeader } from './OutcomeHeader';
+import { IconHeading } from './IconHeading';
 import { TransactionDetails } from './TransactionSheet';
 import { usePartnerSync } from './use-partner-page';
 import { useLastHandoff } from './use-payment';
@@ -30,7 +30,7 @@ function ConfirmedPayment({ payment }) {
   useEffect(() => playHaptic('success'), []);
   return (
     <>
-      <OutcomeHeader
+      <IconHeading
         icon={Check}
         hue="success"
         title={t('wallet.payment.paid')}
@@ -46,7 +46,7 @@ function UnconfirmedPayment({ result }) {
   const { t } = useTranslation();
   const { key, icon, hue } = UNCONFIRMED_OUTCOMES[result] ?? UNKNOWN_OUTCOME;
   return (
-    <OutcomeHeader
+    <IconHeading
       icon={icon}
       hue={hue}
       title={t(`wallet.payment.${key}.title`)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeTransaction } from './appearance';
+import { ReferenceRow } from './ReferenceRow';
 import { AmountText, useFormatAmount } from '../../components/AmountText';
 import { IconTile } from '../../components/Icon';
 import { Column } from '../../components/Layout';
@@ -31,7 +32,7 @@ export function TransactionDetails({ transaction }) {
           value={formatAmount(-payment.amountFen)}
         />
       )}
-      <DetailRow label={t('wallet.details.transactionId')} value={transactionId} />
+      <ReferenceRow reference={transactionId} />
     </DetailPanel>
   );
 }

@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Ticket from 'lucide-react-native/icons/ticket';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import errorsEn from './errors/locales/en.json';
@@ -13,7 +13,8 @@ import { WalletGuideScreen } from './WalletGuideScreen';
 import { WalletScreen } from './WalletScreen';
 
 export { getGrantTitle, OCCASION_ICONS } from './appearance';
-export { OutcomeHeader } from './OutcomeHeader';
+export { IconHeading } from './IconHeading';
+export { ReferenceRow } from './ReferenceRow';
 export { usePartnerPage, usePartnerSync } from './use-partner-page';
 export { WalletHero } from './WalletHero';
 
@@ -42,7 +43,7 @@ export const walletFeature = {
       roles,
       section: 'benefits',
       order: 70,
-      icon: Ticket,
+      icon: UserPlus,
       hue: 'teal',
       needsConnection: true,
     },

@@ -6,8 +6,8 @@ import { IconTile } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { SPACING } from '../../theme';
 
-/** The top of a result screen. `amountFen` and `message` are optional. */
-export function OutcomeHeader({ icon, hue, title, amountFen, message }) {
+/** The centered top of a result or an introduction. `amountFen` and `message` are optional. */
+export function IconHeading({ icon, hue, title, amountFen, message }) {
   return (
     <Column align="center" aria-live="polite" style={styles.header}>
       <IconTile icon={icon} hue={hue} size={80} isRound />
