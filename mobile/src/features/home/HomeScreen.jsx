@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { AdviserRow } from '../advisers';
 import { CalculatorSummary, RetirementHero } from '../calculators';
+import { WalletHero } from '../wallet';
 import { CityChip } from './CityChip';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
@@ -49,9 +51,10 @@ export function HomeScreen() {
   }));
   return (
     <Page header={<HomeHeader />}>
-      <RetirementHero />
+      <WalletHero fallback={<RetirementHero />} />
       <TileRow tiles={tiles} />
       <CalculatorSummary />
+      <AdviserRow />
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { Page } from '../../components/Page';
 import { useSectionRoutes } from '../../navigation/routes';
 import { SectionRows } from '../../navigation/SectionRows';
 import { SECTIONS } from '../../navigation/sections';
+import { RecentCareerRecords } from '../interview';
 
 export function HubScreen({ route }) {
   const { id } = SECTIONS.find((section) => section.hubName === route.name);
@@ -9,6 +10,7 @@ export function HubScreen({ route }) {
   return (
     <Page needsConnection={needsConnection}>
       <SectionRows section={id} />
+      {id === 'career' && <RecentCareerRecords />}
     </Page>
   );
 }
