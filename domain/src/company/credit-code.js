@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { normalizeTypedCode } from './typed-code.js';
 import { findCity } from '../cities/index.js';
 
 // The unified social credit code of GB 32100-2015: registering authority (1 character), entity
@@ -20,15 +21,10 @@ const ENTITY_KINDS_BY_PREFIX = {
   93: 'farmers_cooperative',
 };
 
-/** Returns a typed or pasted code in upper-case ASCII, without spaces and hyphens. */
-export function normalizeCreditCode(text) {
-  return text.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
-}
-
 /** Normalizes a code and checks its length and characters, but not its check character. */
 export const creditCodeSchema = v.pipe(
   v.string('validation.required'),
-  v.transform(normalizeCreditCode),
+  v.transform(normalizeTypedCode),
   v.nonEmpty('validation.required'),
   v.length(CREDIT_CODE_LENGTH, 'validation.creditCodeLength'),
   v.regex(new RegExp(`^[${ALPHABET}]+$`), 'validation.creditCodeCharacters'),

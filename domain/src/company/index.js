@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 
 import { creditCodeSchema } from './credit-code.js';
+import { normalizeTypedCode } from './typed-code.js';
 import { cityCodeSchema } from '../cities/index.js';
 import { LIMITS } from '../core/limits.js';
 import { createChoiceSchema, createTextSchema, daySchema } from '../core/schemas.js';
 
 export * from './credit-code.js';
+export * from './typed-code.js';
 
 export const COMPANY_INDUSTRIES = [
   'technology',
@@ -39,7 +41,7 @@ export function createCompanySchema(today) {
 export const joinCompanySchema = v.object({
   code: v.pipe(
     v.string('validation.required'),
-    v.transform((text) => text.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase()),
+    v.transform(normalizeTypedCode),
     v.length(
       ADMIN_INVITE_CODE_LENGTH,
       `validation.adminInviteLength?length=${ADMIN_INVITE_CODE_LENGTH}`,

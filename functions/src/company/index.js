@@ -11,6 +11,8 @@ import {
 import { companyRecordType, createCompany } from './company.js';
 import { defineCallable } from '../platform/callable.js';
 
+export { consumeInviteAttempt, generateInviteCode, hashInviteCode } from './invite-codes.js';
+
 const companyIdSchema = v.object({ companyId: idSchema });
 
 export function createCompanyFeature() {

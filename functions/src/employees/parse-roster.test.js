@@ -53,6 +53,9 @@ describe('a text file', () => {
     expectOnlyChen(parseLines([HEADER, CHEN, ''].join(lineEnd))),
   );
 
+  test('is read above a million empty rows', () =>
+    expectOnlyChen(parseLines(HEADER, CHEN + '\n,,'.repeat(1_000_000))));
+
   test('reports a row whose stray comma shifts its cells', async () => {
     const { errors } = await parseLines(`${HEADER},部门,工号`, `${CHEN},研发,测试,A1`);
     expect(errors).toMatchObject([{ code: 'extra_cells' }]);
@@ -225,6 +228,11 @@ test('a bad row is reported with its row number, name, field and value', async (
   expect(errors).toMatchObject([
     { row: 5, name: '周航', code: 'date_invalid', field: 'hireDate', value: '2023-02-30' },
   ]);
+});
+
+test('an incomplete row of the 审核部 department is not taken for a signature line', async () => {
+  const { errors } = await parseLines(`部门,${HEADER}`, '审核部,周航,,');
+  expect(errors).toMatchObject([{ name: '周航', code: 'missing' }]);
 });
 
 test('a repeated person is reported once and read once', async () => {

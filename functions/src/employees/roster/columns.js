@@ -24,7 +24,6 @@ const HEADER_PATTERNS = {
   employeeNumber: [
     /^(员工|职工)?工号$|^(员工|职工|人员)(编号|编码|号|id)$/,
     /^(employee|staff|emp)(number|no|id|code)$/,
-    /^编号$/,
   ],
   probationEndDate: [
     /^试用期?(结束|截止|到期)(日期?|时间)?$|^probationend(s|date)?$/,
@@ -36,10 +35,11 @@ const HEADER_PATTERNS = {
 
 export const REQUIRED_FIELDS = ['name', 'idLast4', 'hireDate'];
 export const HEADER_SEARCH_ROW_COUNT = 50;
+const MAX_HEADER_LENGTH = 100;
 
 /** Returns a header whole, without its remark in brackets, and by language if it has two. */
 function listSpellings(header) {
-  const text = header.normalize('NFKC').toLowerCase();
+  const text = header.slice(0, MAX_HEADER_LENGTH).normalize('NFKC').toLowerCase();
   const withoutRemark = text.replace(/[([【].*[)\]】]/gs, '');
   const whole = [text, withoutRemark].map((spelling) => spelling.replace(/[^\p{L}\p{N}]/gu, ''));
   return [...whole, whole[1].replace(/[a-z].*/, ''), whole[1].replace(/^[a-z]+/, '')];
@@ -61,7 +61,7 @@ export function matchColumns(headers) {
 }
 
 export function listMissingFields(headers) {
-  const spellings = headers.flatMap(listSpellings);
+  const spellings = headers.filter(Boolean).flatMap(listSpellings);
   const isPresent = (pattern) => spellings.some((spelling) => pattern.test(spelling));
   return REQUIRED_FIELDS.filter((field) => !HEADER_PATTERNS[field].some(isPresent));
 }

@@ -9,13 +9,19 @@ import {
 
 // Control and format characters, except tabs, line breaks and the zero-width joiner.
 const INVISIBLE_PATTERN = /(?![\t\n\r\u200D])[\p{Cc}\p{Cf}]/gu;
+// Longer than any field allows, so a cut cell is still refused.
+const MAX_CELL_LENGTH = 500;
 const PLACEHOLDER_PATTERN = /^([-–—/\\]+|无|暂无|n\/?a|null|none)$/i;
-const FOOTER_PATTERN =
-  /^(合\s*计|总\s*计|小\s*计|共\s*计?\s*\d|备\s*注|说\s*明|注\s*[:：\d]|制表|填表|审核|审批|导出|打印|#|(sub|grand )?total\b|notes?\b)/i;
+const FOOTER_PATTERNS = [
+  /^([合总小]\s*计|共\s*计?\s*\d|#)/,
+  /^(备\s*注|说\s*明|注|制表|填表|审核|审批|导出|打印)(人|日期|时间)?\s*([:：\d]|$)/,
+  /^((sub|grand )?total|notes?)\s*([:\d]|$)/i,
+];
 
 /** Removes invisible characters, and the `'0012` or `="0012"` that exports use to force text. */
 function cleanCell(cell) {
   const text = cell
+    .slice(0, MAX_CELL_LENGTH)
     .replace(INVISIBLE_PATTERN, '')
     .replace(/\s+/g, ' ')
     .trim()
@@ -51,9 +57,9 @@ function toTableRow({ headers, columns }, cells, rowNumber) {
 
 /** False for a total, a signature line or a heading between rows. */
 function describesPerson({ texts }, cells) {
-  if (REQUIRED_FIELDS.every((field) => texts[field]) && !FOOTER_PATTERN.test(texts.name))
-    return true;
-  return REQUIRED_FIELDS.some((field) => texts[field]) && !FOOTER_PATTERN.test(cells.find(Boolean));
+  if (/\d{3}/.test(texts.idLast4) && /\d{4}/.test(texts.hireDate)) return true;
+  const isFooter = FOOTER_PATTERNS.some((pattern) => pattern.test(cells.find(Boolean)));
+  return !isFooter && REQUIRED_FIELDS.some((field) => texts[field]);
 }
 
 /**

@@ -82,7 +82,7 @@ function CompanyPage({ company }) {
   const [target, setTarget] = useState(null);
   const invitation = useCallableMutation('createAdminInvite');
   const removal = useCallableMutation('removeCompanyAdmin', { onSuccess: () => setTarget(null) });
-  const action = target?.action ?? 'remove';
+  const { action = 'remove', name = '' } = target ?? {};
 
   function confirmRemoval(nextTarget) {
     removal.reset();
@@ -108,7 +108,7 @@ function CompanyPage({ company }) {
         isOpen={target !== null}
         icon={UserMinus}
         hue="danger"
-        title={t(`company.admins.${action}.title`, { name: target?.name })}
+        title={t(`company.admins.${action}.title`, { name })}
         message={t(`company.admins.${action}.message`)}
         confirmLabel={t(`company.admins.${action}.button`)}
         isLoading={removal.isPending}

@@ -29,6 +29,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { EmployeeBenefitsPanel } from '../benefits';
 
+const UNREAD_DIGITS = '••••';
 const APPEARANCES_BY_EVENT = {
   onboard: { icon: LogIn, hue: 'accent' },
   confirm: { icon: BadgeCheck, hue: 'success' },
@@ -39,23 +40,26 @@ const APPEARANCES_BY_EVENT = {
 function EmployeeSummary({ employee }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
+  const caption = useEmployeeCaption(employee);
   return (
     <SurfaceCard>
       <Row>
         <EmployeeAvatar employee={employee} size={60} />
         <Column gap="xxs" isFlexible>
-          <AppText variant="title">{employee.name}</AppText>
+          <Row gap="sm" isWrapping>
+            <AppText variant="title">{employee.name}</AppText>
+            <EmployeeStatusBadge employee={employee} />
+          </Row>
           <AppText variant="small" tone="tertiary">
-            {useEmployeeCaption(employee)}
+            {caption}
           </AppText>
         </Column>
-        <EmployeeStatusBadge employee={employee} />
       </Row>
       <DetailPanel>
         <DetailRow label={t('employees.fields.hireDate')} value={formatDay(employee.hireDate)} />
         <DetailRow
           label={t('employees.fields.idLast4')}
-          value={employee.idLast4 ?? t('states.offlineTitle')}
+          value={employee.idLast4 ?? UNREAD_DIGITS}
         />
       </DetailPanel>
     </SurfaceCard>

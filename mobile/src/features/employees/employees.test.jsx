@@ -94,6 +94,18 @@ describe('offline', () => {
   });
 });
 
+test('reconnecting keeps what was typed into the edit form', async () => {
+  await launchWithEmployees('Employees', { name: '陈明' });
+  await screen.findByText('陈明');
+  await setOnline(false);
+  await press(/陈明/);
+  await press('编辑');
+  await typeText('部门', '产品部');
+  await setOnline(true);
+  await screen.findByText('1234', { includeHiddenElements: true });
+  expect(screen.getByDisplayValue('产品部')).toBeOnTheScreen();
+});
+
 test('a probation that ends soon is confirmed from the workspace', async () => {
   const probationEndDate = addDaysToDay(getToday(), 5);
   const { expectStored } = await launchWithEmployees('Workspace', {

@@ -64,7 +64,7 @@ function selectMatches(list, filters) {
 }
 
 /**
- * Lists a company's employees in pinyin order, as `useRecords` does. `searchText` is the start of a
+ * Lists a company's employees by pinyin initial, as `useRecords` does. `searchText` is the start of a
  * name, of its pinyin initials or of an employee number, and is debounced here. `view` is one of
  * EMPLOYEE_VIEWS; the default, `current`, holds those who may receive a grant. Offline, it filters
  * the view's mirrored list.
@@ -77,20 +77,30 @@ export function useEmployeeSearch({ companyId, searchText = '', view = 'current'
   return selectMatches(list, createFilters(criteria));
 }
 
-/** Reads one employee as `useRecord` does. Offline it may come from a list, without `idLast4`. */
-export function useEmployee(employeeId) {
-  const query = useRecord('Employee', employeeId, { withEncryptedFields: true });
-  const queryClient = useQueryClient();
-  const { userId } = useSession();
-  const isOffline = query.error?.code === 'offline';
-  const containsEmployee = ([, data]) => data?.records?.some(({ id }) => id === employeeId);
+/** Returns the query of a cached list that holds the employee, or null. */
+function findCachedListQuery(queryClient, userId, employeeId) {
   const cachedLists = queryClient.getQueriesData({
     queryKey: [userId, 'records', { collection: 'Employee' }],
   });
-  const listKey = isOffline ? cachedLists.find(containsEmployee)?.[0] : null;
-  const list = useRecords(listKey ? listKey.at(-1) : null);
+  const [queryKey] =
+    cachedLists.find(([, data]) => data?.records?.some(({ id }) => id === employeeId)) ?? [];
+  return queryKey?.at(-1) ?? null;
+}
+
+/**
+ * Reads one employee as `useRecord` does. Until the server answers, and so also offline, the record
+ * comes from a list and has no `idLast4`.
+ */
+export function useEmployee(employeeId) {
+  const queryClient = useQueryClient();
+  const { userId } = useSession();
+  const query = useRecord('Employee', employeeId, { withEncryptedFields: true });
+  const isUnanswered = query.isLoading || ['offline', 'unreachable'].includes(query.error?.code);
+  const list = useRecords(
+    isUnanswered ? findCachedListQuery(queryClient, userId, employeeId) : null,
+  );
   const listedRecord = list.records.find(({ id }) => id === employeeId);
-  return listedRecord ? { ...query, record: listedRecord, error: null } : query;
+  return listedRecord ? { ...query, record: listedRecord, isLoading: false, error: null } : query;
 }
 
 /** Lists the employees whose probation has an end date, the earliest first. */

@@ -18,7 +18,7 @@ export function WorkspaceScreen() {
   return (
     <CompanyGate>
       {(company) => (
-        <Page action={settingsButton}>
+        <Page title={company.name} action={settingsButton}>
           <CompanyFundsPanel company={company} />
           <EmployeeReminders companyId={company.id} />
           <TeamCard company={company} />
