@@ -13,9 +13,12 @@ test('finishes a bought transaction by its native id', async () => {
   expect(finishTransaction).toHaveBeenCalledWith('7');
 });
 
-test.each(['pending', 'cancelled'])('resolves a %s purchase without a transaction', async (status) => {
-  expect(await buyWith(async () => ({ status }))).toEqual({ status });
-});
+test.each(['pending', 'cancelled'])(
+  'resolves a %s purchase without a transaction',
+  async (status) => {
+    expect(await buyWith(async () => ({ status }))).toEqual({ status });
+  },
+);
 
 test.each([
   ['unavailable', 'purchase_product_unavailable'],

@@ -9,6 +9,7 @@ const APPEARANCE_BY_STATUS = {
   unverified: { hue: 'warning', icon: Clock },
   revoked: { hue: 'warning' },
   restored: { hue: 'success' },
+  restored_others: { hue: 'neutral' },
   nothing_to_restore: { hue: 'neutral' },
 };
 
@@ -24,4 +25,9 @@ export function PurchaseNotice({ purchase: { status, error } }) {
       message={t(`purchases.outcomes.${status}.message`)}
     />
   );
+}
+
+export function NoStoreNotice() {
+  const { t } = useTranslation();
+  return <Notice title={t('purchases.noStore.title')} message={t('purchases.noStore.message')} />;
 }

@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { createStoreTransactions } from './store-transactions';
 import { useSession } from '../../data/SessionProvider';
 import { useCallFunction } from '../../data/use-callable';
-import { useRecords } from '../../data/use-records';
 import { useServices } from '../../services/context';
 
 export function useStoreTransactions() {
@@ -47,18 +46,4 @@ export function usePurchase() {
     status: data,
     error,
   };
-}
-
-/** Returns the list state of the user's entitlements with `canOpenPaper(paper)`. */
-export function useEntitlements() {
-  const { userId } = useSession();
-  const list = useRecords({
-    collection: 'Entitlement',
-    filters: [['ownerId', '==', userId]],
-    pageSize: 200,
-    isMirrored: true,
-  });
-  const canOpenPaper = (paper) =>
-    !paper.paid || list.records.some((entitlement) => entitlement.paperId === paper.id);
-  return { ...list, canOpenPaper };
 }
