@@ -1,11 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { StoreBilling } from './modules/store-billing';
 import { App } from './src/App';
 import { readConfig } from './src/config';
 import { monitorConnection } from './src/data/connection';
 import { createEncryptedStorage } from './src/data/encrypted-storage';
 import { createFirebaseClient } from './src/data/firebase-client';
+import { createBilling } from './src/services/billing';
 import { deviceServices } from './src/services/device-services';
 import { secureStore } from './src/services/secure-store';
 import { createAppleProvider } from './src/services/sign-in/apple-provider';
@@ -23,6 +25,7 @@ const services = {
   ...deviceServices,
   storage,
   firebase,
+  billing: createBilling(StoreBilling),
   signInProviders: [
     createAppleProvider(firebase),
     createWechatProvider(firebase, createWechatSdk(config.wechat)),
