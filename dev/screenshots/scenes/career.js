@@ -11,6 +11,9 @@ const createFile = async (name, buffer) => ({
 
 export async function captureHistory(driver, { accounts, career }) {
   await driver.signIn(accounts.employee);
+  await driver.open('Career');
+  await driver.waitForText('简历 · ');
+  await driver.capture('career-recent');
   await driver.open('Interviews');
   await driver.waitForText('继续作答');
   await driver.capture('interview-list');
@@ -94,8 +97,13 @@ export async function captureScreening(driver, { server }) {
     createFile(`${index}.docx`, createDocx(text)),
   );
   const scan = createFile('何静-扫描件.pdf', createPdf(['']));
+  await server.llmClient.setBehavior(admin.id, 'hang');
   await driver.pickFiles('导入简历', await Promise.all([...files, scan]));
   await driver.waitForText('1 份简历没有导入');
+  await driver.waitForText('AI 正在写点评');
+  await driver.capture('screening-progress');
+  await server.llmClient.setBehavior(admin.id, 'answer');
+  await driver.press('重试');
   await driver.page.getByText('已初筛').nth(3).waitFor();
   await driver.capture('screening-ranking');
   await driver.press(/项要求评分/);

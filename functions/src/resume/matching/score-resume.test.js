@@ -19,6 +19,7 @@ const PROTECTED_DETAILS = [
   'Gender: female',
   '52 years old',
   'Born in Leeds',
+  'Date of birth: 3 March 1990',
   'Married',
 ];
 
@@ -89,6 +90,12 @@ test('accepts a higher degree than required', () => {
 
 test.each(PROTECTED_DETAILS)('recognises %s as a protected detail', (detail) => {
   expect(findProtectedDetails(`李雷 | ${detail} | 工程师`)).toEqual([detail]);
+});
+
+test('keeps a skill that follows a protected detail on its line', () => {
+  expect(analyzeResume('Age: 30 Java developer', '熟悉Java').keywords[0].evidence).toBe(
+    'Java developer',
+  );
 });
 
 test('leaves work on products for women or children alone', () => {

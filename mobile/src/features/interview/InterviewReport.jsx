@@ -5,11 +5,32 @@ import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { getScoreHue } from '../../components/charts/ScoreArc';
-import { Footnote, Notice } from '../../components/Notice';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { SectionHeading, SurfaceCard } from '../../components/SurfaceCard';
+import { createStyleHook, RADII, SPACING } from '../../theme';
 import { AiLabel, AiStatusNotice } from '../ai';
 import { ScoreCard, ScorePart } from '../resume';
+
+function Suggestion({ text }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column gap="xs" style={styles.suggestion}>
+      <Row gap="xs">
+        <Icon icon={Lightbulb} tone="accent" size={16} />
+        <AppText variant="label" tone="accent">
+          {t('interview.report.suggestion')}
+        </AppText>
+      </Row>
+      <AppText variant="small" selectable>
+        {text}
+      </AppText>
+    </Column>
+  );
+}
 
 function QuestionCard({ number, turn, assessment: { name, score, suggestedAnswer } }) {
   const { t } = useTranslation();
@@ -23,12 +44,7 @@ function QuestionCard({ number, turn, assessment: { name, score, suggestedAnswer
       <AppText variant="small" tone="secondary" selectable>
         {t('interview.report.answer', { answer: turn.a })}
       </AppText>
-      <Notice
-        hue="accent"
-        icon={Lightbulb}
-        title={t('interview.report.suggestion')}
-        message={suggestedAnswer}
-      />
+      <Suggestion text={suggestedAnswer} />
     </SurfaceCard>
   );
 }
@@ -73,3 +89,7 @@ export function InterviewReport({ session, action, onRestart }) {
     </Page>
   );
 }
+
+const useStyles = createStyleHook(({ tints }) => ({
+  suggestion: { padding: SPACING.md, borderRadius: RADII.control, backgroundColor: tints.accent },
+}));

@@ -17,21 +17,7 @@ import { DeleteRecordButton, RecordFallbackPage } from '../ai';
 const VIEWS = { input: InputView, source: SourceView, rewrite: RewriteView, edit: EditView };
 const RESULT_VIEWS = ['source', 'rewrite'];
 
-function ScoreFooter({ draft: { scores, scoring, scoreResume } }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <ErrorNotice error={scoring.error} />
-      <Button
-        label={scores ? t('resume.actions.rescore') : t('resume.actions.score')}
-        isLoading={scoring.isPending}
-        onPress={scoreResume}
-      />
-    </>
-  );
-}
-
-function SaveFooter({ draft: { form, scores, rewriting, setView }, resumeId, onSaved }) {
+function useSaveResume({ draft: { form, scores }, resumeId, onSaved }) {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
   const save = useEditMutation({
@@ -49,24 +35,31 @@ function SaveFooter({ draft: { form, scores, rewriting, setView }, resumeId, onS
       localFields: scores,
     }),
   );
+  return { saveResume, isSaving: save.isPending, saveError: save.error };
+}
+
+/** A scored resume can be saved from every view, also offline: the server scores each save. */
+function StudioFooter({ draft, resumeId, onSaved }) {
+  const { t } = useTranslation();
+  const { saveResume, isSaving, saveError } = useSaveResume({ draft, resumeId, onSaved });
+  const { view, setView, scores, scoring, scoreResume, rewriting } = draft;
+  const saveAction = { label: t('common.save'), isLoading: isSaving, onPress: saveResume };
+  const editAction = { label: t('resume.actions.editInput'), onPress: () => setView('input') };
+  const scoreAction = {
+    label: scores ? t('resume.actions.rescore') : t('resume.actions.score'),
+    isLoading: scoring.isPending,
+    onPress: scoreResume,
+  };
+  const [secondaryAction, mainAction] = RESULT_VIEWS.includes(view)
+    ? [editAction, saveAction]
+    : [scores && saveAction, scoreAction];
+  const buttonProps = { isFlexible: true, isDisabled: rewriting.isPending };
   return (
     <>
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={saveError ?? scoring.error} />
       <Row align="stretch">
-        <Button
-          label={t('resume.actions.editInput')}
-          variant="neutral"
-          isFlexible
-          isDisabled={rewriting.isPending}
-          onPress={() => setView('input')}
-        />
-        <Button
-          label={t('common.save')}
-          isFlexible
-          isLoading={save.isPending}
-          isDisabled={rewriting.isPending}
-          onPress={saveResume}
-        />
+        {secondaryAction && <Button variant="neutral" {...buttonProps} {...secondaryAction} />}
+        <Button {...buttonProps} {...mainAction} />
       </Row>
     </>
   );
@@ -88,11 +81,7 @@ function ResumeStudio({ savedResume }) {
       onDeleted={leaveScreen}
     />
   );
-  const footer = isResult ? (
-    <SaveFooter draft={draft} resumeId={resumeId} onSaved={leaveScreen} />
-  ) : (
-    <ScoreFooter draft={draft} />
-  );
+  const footer = <StudioFooter draft={draft} resumeId={resumeId} onSaved={leaveScreen} />;
   return (
     <>
       {/* The key returns the scroll position to the top in each view. */}

@@ -61,6 +61,7 @@ function StageActions({ candidate: { id, name, stage, aiStatus } }) {
       recordId: id,
       patch: { stage: nextStage },
     });
+  const undecidedStage = aiStatus === 'ok' ? 'screened' : 'new';
   const isDecided = stage === 'interviewed' || stage === 'rejected';
   return (
     <>
@@ -79,10 +80,7 @@ function StageActions({ candidate: { id, name, stage, aiStatus } }) {
           label={isDecided ? t('screening.candidate.reopen') : t('screening.candidate.interviewed')}
           variant={isDecided ? 'neutral' : 'filled'}
           isFlexible
-          onPress={() => {
-            const undecidedStage = aiStatus === 'ok' ? 'screened' : 'new';
-            setStage(isDecided ? undecidedStage : 'interviewed');
-          }}
+          onPress={() => setStage(isDecided ? undecidedStage : 'interviewed')}
         />
       </Row>
       <ConfirmSheet

@@ -64,7 +64,7 @@ function Ranking({ job }) {
 
   return (
     <ListPage
-      list={{ ...list, records: shownCandidates }}
+      list={{ ...list, records: shownCandidates, hasMore: false }}
       renderRow={(candidate) => <CandidateRow candidate={candidate} />}
       empty={
         hasCandidates && {
