@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { addEmployee, createCompany } from './company.js';
 import { fundCompany, grantBenefit, joinWallet, partner, payFromWallet } from './wallet.js';
 import { createServer } from '../../dev/backend/server.js';
+import { getEmulatorPorts } from '../../dev/backend/users.js';
 import { createPaymentPartnerClient } from '../../functions/src/clients/payment-partner-client.js';
 import { findRecord, listRecords } from '../../functions/src/platform/documents.js';
 import { db } from '../../functions/src/platform/firebase.js';
@@ -16,8 +17,6 @@ import {
 import { startFakePartner } from '../fakes/payment-partner/server.js';
 
 import { sumBy } from '@xincheng/domain';
-
-const NORMAL_BEHAVIOR = { grants: 'confirm', notifications: 'deliver', isUnavailable: false };
 
 export const readRecord = (path) => findRecord(db.doc(path));
 
@@ -102,7 +101,7 @@ export async function setUpWalletServer() {
   );
   const fakePartner = await startFakePartner({ notificationUrl });
   afterAll(fakePartner.stop);
-  process.env.XINCHENG_PORTS = JSON.stringify({ partner: fakePartner.port });
+  process.env.XINCHENG_PORTS = JSON.stringify({ ...getEmulatorPorts(), partner: fakePartner.port });
 
   const createPartnerClient = (options) =>
     createPaymentPartnerClient({
@@ -146,7 +145,7 @@ export async function setUpWalletServer() {
     for (const { companyId, employees } of finishedScenarios) {
       expect(await auditCompany(companyId)).toEqual([]);
       const scopeIds = [companyId, ...employees.map((employee) => employee.id)];
-      await Promise.all(scopeIds.map((id) => partner.setBehavior(id, NORMAL_BEHAVIOR)));
+      await Promise.all(scopeIds.map((id) => partner.resetBehavior(id)));
     }
     if (finishedScenarios.length > 0) await runRecovery();
     for (const { companyId } of finishedScenarios) {

@@ -14,6 +14,7 @@ async function sendCommand(name, input) {
 export const partner = {
   /** `scopeId` is a company's or a wallet's id. partner.js lists the fields of `behavior`. */
   setBehavior: (scopeId, behavior) => sendCommand('behavior', { scopeId, ...behavior }),
+  resetBehavior: (scopeId) => sendCommand('reset-behavior', { scopeId }),
 
   /**
    * Pays a top-up or payment link. `payment` is `{ amountFen, merchant, occurredAt }`.

@@ -44,6 +44,11 @@ export function createPartner({ notificationUrl }) {
     behaviorChanges.emit('change');
   }
 
+  function resetBehavior({ scopeId }) {
+    behaviors.delete(scopeId);
+    behaviorChanges.emit('change');
+  }
+
   function isUnavailable({ companyId, walletId, grantId }) {
     const scope = { companyId, walletId: walletId ?? accounts.findGrantWalletId(grantId) };
     return getBehavior(scope).isUnavailable;
@@ -108,6 +113,7 @@ export function createPartner({ notificationUrl }) {
     getReturnUrl,
     isUnavailable,
     issueGrants,
+    resetBehavior,
     setBehavior,
     refundPayment: (refund) => publishEvent(accounts.refundPayment(refund)),
     /** Publishes an event that no quota backs, as a faulty partner would. */

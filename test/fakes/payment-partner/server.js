@@ -50,6 +50,7 @@ function createProtocolRoutes({ accounts, issueGrants }, getPort) {
 function createControlRoutes(partner) {
   return {
     '/control/behavior': partner.setBehavior,
+    '/control/reset-behavior': partner.resetBehavior,
     '/control/complete-link': partner.completeLink,
     '/control/refund-payment': partner.refundPayment,
     '/control/deliver-notification': partner.deliverNotification,
