@@ -117,6 +117,7 @@ export function createAccounts() {
   function receiveTopUp(link, { amountFen = link.amountFen, occurredAt }) {
     const { companyId, topUpId } = link;
     const event = appendEvent({ type: 'top_up', companyId, topUpId, amountFen, occurredAt });
+    link.receivedFen = amountFen;
     event.reference = `CZ${event.transactionId}`;
     return event;
   }
@@ -162,12 +163,12 @@ export function createAccounts() {
 
   /** Returns what the company has paid in, and the balance of each of its wallets that has one. */
   function getCompanyBalances(companyId) {
-    const isTopUp = (event) => event.type === 'top_up' && event.companyId === companyId;
+    const topUpLinks = [...links.values()].filter((link) => link.companyId === companyId);
     const balances = [...wallets]
       .filter(([, wallet]) => wallet.companyId === companyId)
       .map(([walletId]) => [walletId, getBalanceFen(walletId)]);
     return {
-      topUpFen: sumBy(events.filter(isTopUp), (event) => event.amountFen),
+      topUpFen: sumBy(topUpLinks, (link) => link.receivedFen ?? 0),
       balanceFenByWalletId: Object.fromEntries(balances.filter(([, balanceFen]) => balanceFen > 0)),
     };
   }
