@@ -25,7 +25,11 @@ const runCommand = () =>
   promisify(execFile)(process.execPath, ['scripts/audit-ledger.js'], { env: process.env });
 
 test.each([
-  ['fundedFen by ledger is 100001, expected 100000', `Company/${companyId}`, { fundedFen: 1000_01 }],
+  [
+    'fundedFen by ledger is 100001, expected 100000',
+    `Company/${companyId}`,
+    { fundedFen: 1000_01 },
+  ],
   ['reservedFen by pending grants is 1, expected 0', `Company/${companyId}`, { reservedFen: 1 }],
   ['available funds is -1, expected ≥ 0', `Company/${companyId}`, { fundedFen: 99_99 }],
   ['balanceFen by ledger is 9999, expected 10000', `Wallet/${walletId}`, { balanceFen: 99_99 }],

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { GRANT_NOTE_LENGTH, GRANT_OCCASIONS, PAYMENT_CATEGORIES } from './constants.js';
-import { normalizeWalletInviteCode, WALLET_INVITE_CODE_LENGTH } from './invite-codes.js';
+import { WALLET_INVITE_CODE_LENGTH } from './invite-codes.js';
+import { normalizeTypedCode } from '../company/index.js';
 import { LIMITS } from '../core/limits.js';
 import {
   createAmountSchema,
@@ -64,6 +65,8 @@ export const resendGrantsSchema = v.object({
   grantId: v.optional(idSchema),
 });
 
+export const dismissGrantFailuresSchema = v.object({ batchId: idSchema });
+
 export const refundGrantSchema = v.union([
   v.strictObject({ grantId: idSchema }),
   v.strictObject({ batchId: idSchema }),
@@ -93,7 +96,7 @@ export const issueWalletInvitesSchema = v.object({
 export const joinWalletSchema = v.object({
   code: v.pipe(
     createTextSchema(LIMITS.nameLength),
-    v.transform(normalizeWalletInviteCode),
+    v.transform(normalizeTypedCode),
     v.length(
       WALLET_INVITE_CODE_LENGTH,
       `validation.walletInviteCode?length=${WALLET_INVITE_CODE_LENGTH}`,

@@ -42,6 +42,7 @@ const CALLS_BY_ALLOWED_CALLER = {
     ['listGrantRecipients', { companyId }],
     ['grantBenefit', { companyId, requestId, occasion: 'meal', recipients }],
     ['resendGrants', { batchId, requestId }],
+    ['dismissGrantFailures', { batchId }],
     ['refundGrant', { grantId }],
     ['refundGrant', { batchId }],
     ['syncWithPartner', { batchId }],
@@ -62,12 +63,15 @@ const CALLS_BY_ALLOWED_CALLER = {
   ],
 };
 
-describe.each(Object.entries(CALLS_BY_ALLOWED_CALLER))('a call for the %s', (allowedName, calls) => {
-  const refusedNames = Object.keys(CALLERS).filter((name) => name !== allowedName);
+describe.each(Object.entries(CALLS_BY_ALLOWED_CALLER))(
+  'a call for the %s',
+  (allowedName, calls) => {
+    const refusedNames = Object.keys(CALLERS).filter((name) => name !== allowedName);
 
-  describe.each(refusedNames)('is refused to the %s', (callerName) => {
-    test.each(calls)('%s (%#)', async (functionName, input) => {
-      await expectError(CALLERS[callerName].call(functionName, input), 'forbidden');
+    describe.each(refusedNames)('is refused to the %s', (callerName) => {
+      test.each(calls)('%s (%#)', async (functionName, input) => {
+        await expectError(CALLERS[callerName].call(functionName, input), 'forbidden');
+      });
     });
-  });
-});
+  },
+);

@@ -3,7 +3,7 @@ import { canReceiveGrant, LIMITS } from '@xincheng/domain';
 import { tryWithPartner } from './partner-errors.js';
 import { reserveGrants, reserveResentGrants } from './reserve-grants.js';
 import { settleBatch } from './settle-grants.js';
-import { batches, describeEmployee, listRoster } from './store.js';
+import { batches, describeEmployee, listRoster, requireCompanyRecord } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { getRecord } from '../platform/documents.js';
 
@@ -22,6 +22,13 @@ export async function grantBenefit(context, request) {
 export async function resendGrants(context, request) {
   await reserveResentGrants(context, request);
   return settleAndCount(context, request.input.requestId);
+}
+
+/** Stops flagging failed grants that the admin will not resend. They can still be resent. */
+export async function dismissGrantFailures({ getNow }, { userId, input }) {
+  const reference = batches.doc(input.batchId);
+  await requireCompanyRecord(userId, reference);
+  await reference.update({ hasOpenFailures: false, updatedAt: getNow() });
 }
 
 function countByDepartment(recipients) {

@@ -171,6 +171,12 @@ describe('when the partner rejects some recipients', () => {
     expect(await readRecord(`GrantBatch/${batchId}`)).toMatchObject({ hasOpenFailures: false });
   });
 
+  test('a dismissal closes the failures without a resend', async () => {
+    const { admin, batchId } = await sendPartlyRejectedBatch();
+    await admin.call('dismissGrantFailures', { batchId });
+    expect(await readRecord(`GrantBatch/${batchId}`)).toMatchObject({ hasOpenFailures: false });
+  });
+
   test('a repeated resend returns its result, and a second one is refused', async () => {
     const { resendBatch } = await sendPartlyRejectedBatch();
     const result = await resendBatch();

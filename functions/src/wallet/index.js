@@ -2,6 +2,7 @@ import {
   benefitStatementSchema,
   companyWalletSummarySchema,
   createTopUpSchema,
+  dismissGrantFailuresSchema,
   grantBenefitSchema,
   issueWalletInvitesSchema,
   joinWalletSchema,
@@ -18,7 +19,7 @@ import {
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { grantBenefit, listGrantRecipients, resendGrants } from './grants.js';
+import { dismissGrantFailures, grantBenefit, listGrantRecipients, resendGrants } from './grants.js';
 import { issueWalletInvites, joinWallet } from './invites.js';
 import { handleNotification } from './notifications.js';
 import { payHandoff } from './pay-handoff.js';
@@ -53,6 +54,7 @@ export function createWalletFeature({ cipher, paymentPartner, getNow = getTimest
       listGrantRecipients: defineHandler(listGrantRecipientsSchema, listGrantRecipients),
       grantBenefit: defineHandler(grantBenefitSchema, grantBenefit, BULK_OPTIONS),
       resendGrants: defineHandler(resendGrantsSchema, resendGrants, BULK_OPTIONS),
+      dismissGrantFailures: defineHandler(dismissGrantFailuresSchema, dismissGrantFailures),
       refundGrant: defineHandler(refundGrantSchema, refundGrant, BULK_OPTIONS),
       getBenefitStatement: defineHandler(benefitStatementSchema, getBenefitStatement, BULK_OPTIONS),
       issueWalletInvites: defineHandler(issueWalletInvitesSchema, issueWalletInvites, BULK_OPTIONS),

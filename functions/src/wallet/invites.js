@@ -1,11 +1,8 @@
-import { createHash, randomInt } from 'node:crypto';
-
 import {
   AppError,
   formatWalletInviteCode,
   LIMITS,
   toChinaDay,
-  WALLET_INVITE_ALPHABET,
   WALLET_INVITE_CODE_LENGTH,
   WALLET_INVITE_VALID_DAYS,
 } from '@xincheng/domain';
@@ -25,22 +22,14 @@ import {
   stampAt,
   wallets,
 } from './store.js';
+import { consumeInviteAttempt, generateInviteCode, hashInviteCode } from '../company/index.js';
 import { getCompanyReference, requireCompanyAdmin } from '../platform/access.js';
 import { findRecord, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
-import { consumeQuota } from '../platform/quota.js';
 
 // WalletInvite/{employeeId} holds an employee's one code: hashed for look-up, encrypted for export.
 
 const CHUNK_SIZE = 500;
-const ISO_HOUR_LENGTH = 'YYYY-MM-DDTHH'.length;
-
-const hashCode = (code) => createHash('sha256').update(code).digest('hex');
-
-function generateCode() {
-  const pickCharacter = () => WALLET_INVITE_ALPHABET[randomInt(WALLET_INVITE_ALPHABET.length)];
-  return Array.from({ length: WALLET_INVITE_CODE_LENGTH }, pickCharacter).join('');
-}
 
 /** Removing an admin raises the company's `inviteEpoch`, which voids the codes that they saw. */
 function isInviteCurrent(invite, company, now) {
@@ -50,14 +39,14 @@ function isInviteCurrent(invite, company, now) {
 /** Writes a new code for the employee, replacing any other. Returns `{ code, expiresAt }`. */
 export function createInvite(transaction, { cipher, company, employeeId, now }) {
   const reference = invites.doc(employeeId);
-  const code = generateCode();
+  const code = generateInviteCode(WALLET_INVITE_CODE_LENGTH);
   const expiresAt = addHours(now, WALLET_INVITE_VALID_DAYS * 24);
   transaction.set(
     reference,
     stampAt(now, {
       companyId: company.id,
       inviteEpoch: company.inviteEpoch,
-      codeHash: hashCode(code),
+      codeHash: hashInviteCode(code),
       encrypted: cipher.encryptFields(reference.path, { code }),
       expiresAt,
       usedBy: null,
@@ -123,9 +112,8 @@ export async function issueWalletInvites(context, request) {
 }
 
 async function consumeAttempt(userId, now) {
-  const limit = LIMITS.inviteHourlyAttemptCount;
-  const period = now.slice(0, ISO_HOUR_LENGTH);
-  if (!(await consumeQuota({ name: 'walletInvite', ownerId: userId, period, limit }))) {
+  if (!(await consumeInviteAttempt('walletInvite', userId, now))) {
+    const limit = LIMITS.inviteHourlyAttemptCount;
     throw new AppError(
       'wallet_invite_attempts',
       `User ${userId} made ${limit} attempts this hour`,
@@ -138,7 +126,10 @@ async function consumeAttempt(userId, now) {
 
 /** An unknown code and wrong digits give the same error, so neither can be guessed alone. */
 async function findInvitedEmployee(transaction, cipher, { code, idLast4 }) {
-  const [invite] = await listRecords(invites.where('codeHash', '==', hashCode(code)), transaction);
+  const [invite] = await listRecords(
+    invites.where('codeHash', '==', hashInviteCode(code)),
+    transaction,
+  );
   const employee = invite && (await findRecord(employees.doc(invite.id), transaction));
   const isMatch =
     employee &&

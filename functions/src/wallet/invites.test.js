@@ -1,13 +1,5 @@
-import {
-  addCompanyAdmin,
-  addEmployee,
-  recordLifeEvent,
-} from '../../../test/support/company.js';
-import {
-  expectError,
-  readRecord,
-  setUpWalletServer,
-} from '../../../test/support/wallet-server.js';
+import { addCompanyAdmin, addEmployee, recordLifeEvent } from '../../../test/support/company.js';
+import { expectError, readRecord, setUpWalletServer } from '../../../test/support/wallet-server.js';
 import { issueInviteCode } from '../../../test/support/wallet.js';
 
 const { server, createScenario, overrideClock } = await setUpWalletServer();
@@ -73,10 +65,13 @@ describe('joinWallet', () => {
     await expectError(sendCode(), 'wallet_invite_expired');
   });
 
-  test.each([{ code: 'AAAAA-AAAAA' }, { idLast4: '9999' }])('refuses the guess %j', async (input) => {
-    const { sendCode } = await createInvitedUser();
-    await expectError(sendCode(input), 'wallet_invite_invalid');
-  });
+  test.each([{ code: 'AAAAA-AAAAA' }, { idLast4: '9999' }])(
+    'refuses the guess %j',
+    async (input) => {
+      const { sendCode } = await createInvitedUser();
+      await expectError(sendCode(input), 'wallet_invite_invalid');
+    },
+  );
 
   test('refuses even the right code after 10 attempts in an hour', async () => {
     const { user, sendCode } = await createInvitedUser();

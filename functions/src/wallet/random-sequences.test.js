@@ -80,7 +80,9 @@ function createOperations(scenario) {
       await partner.deliverNotification(pickItem(transactionIds, index));
     },
     async recordWithdrawal({ amountFen }) {
-      const order = await db.collection('ServiceOrder').add({ companyId, service: 'fund-withdrawal' });
+      const order = await db
+        .collection('ServiceOrder')
+        .add({ companyId, service: 'fund-withdrawal' });
       await adviser.call('recordWithdrawal', { orderId: order.id, amountFen, reference: 'TX1' });
     },
     runRecovery,

@@ -6,19 +6,21 @@ import {
   eventReceipts,
   findRecords,
   grants,
+  reconciliationRecords,
   requireCompanyRecord,
   stampAt,
   topUps,
   wallets,
 } from './store.js';
 import { resumeTopUp } from './top-ups.js';
-import { requireOwnedRecord } from '../platform/access.js';
+import { ensureAdviser } from '../advisers/index.js';
+import { getCompanyReference, requireOwnedRecord } from '../platform/access.js';
 import { logError } from '../platform/callable.js';
 import { findRecord, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
-/** Each of the four steps has its own budget, so that a backlog in one cannot starve the next. */
-const STEP_TIME_BUDGET_MS = 60_000;
+/** Each step has its own budget, so that a backlog in one cannot starve the next. */
+const STEP_TIME_BUDGET_MS = 50_000;
 
 const cursorReference = db.doc('PartnerCursor/events');
 
@@ -76,6 +78,10 @@ export async function recoverWallets(context) {
   );
   await resumeRecords(topUps.where('status', '==', 'open'), (topUp) => resumeTopUp(context, topUp));
   await reconcileEvents(context);
+  // Only a company's adviser sees its reconciliation records.
+  await resumeRecords(reconciliationRecords.where('status', '==', 'open'), ({ companyId }) =>
+    ensureAdviser(getCompanyReference(companyId).path),
+  );
 }
 
 /** Recovers one batch, top-up or wallet now, for a user who is waiting for it. */

@@ -199,7 +199,7 @@ export function reserveResentGrants({ getNow }, { userId, input }) {
     transaction.update(reference, {
       resentCount,
       resentFen: batch.resentFen + totalFen,
-      hasOpenFailures: resentCount < batch.failedCount,
+      hasOpenFailures: batch.hasOpenFailures && resentCount < batch.failedCount,
       updatedAt: now,
     });
   });

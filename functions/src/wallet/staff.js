@@ -14,7 +14,7 @@ import {
   stampAt,
   wallets,
 } from './store.js';
-import { removeOwner, requireLinkedWallet } from './unlink.js';
+import { removeOwner, requireLinkedWallet, stopPayments } from './unlink.js';
 import { assertAccess, getCompanyReference, requireAdviser } from '../platform/access.js';
 import { findRecord, getRecord, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
@@ -111,11 +111,12 @@ export function recordWithdrawal({ getNow }, { userId, input }) {
 }
 
 /** Unlinks a wallet whatever it has spent, records why, and returns a code for the right account. */
-export async function relinkWallet({ cipher, paymentPartner, getNow }, { userId, input }) {
+export async function relinkWallet(context, { userId, input }) {
+  const { cipher, getNow } = context;
   const { employeeId, reason } = input;
   const { record, company } = await requireAdvisedRecord(userId, employees.doc(employeeId));
   const wallet = await requireLinkedWallet(record);
-  await paymentPartner.cancelPaymentLinks({ walletId: employeeId });
+  await stopPayments(context, employeeId);
   return db.runTransaction(async (transaction) => {
     const now = getNow();
     await removeOwner(transaction, { wallet, action: 'relink', actorId: userId, reason, now });

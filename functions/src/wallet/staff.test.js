@@ -69,6 +69,7 @@ describe('recordWithdrawal', () => {
 describe('relinkWallet', () => {
   async function relinkSpentWallet() {
     const scenario = await createAdvisedCompany();
+    await scenario.setBehavior({ notifications: 'hold' });
     await scenario.payAmount(30_00);
     const input = { employeeId: scenario.walletId, reason: '微信账号丢失' };
     return { ...scenario, ...(await adviser.call('relinkWallet', input)) };
@@ -143,7 +144,12 @@ describe('an event that contradicts the ledger', () => {
     ],
     [
       'revoked_grant_spent',
-      ({ walletId, grantId }) => ({ type: 'grant_revocation', walletId, grantId, amountFen: 100_00 }),
+      ({ walletId, grantId }) => ({
+        type: 'grant_revocation',
+        walletId,
+        grantId,
+        amountFen: 100_00,
+      }),
     ],
     ['unknown_top_up', () => ({ type: 'top_up', topUpId: 'a', amountFen: 1, reference: 'a' })],
   ])('moves no money and shows staff a record of %s', async (reason, createFields) => {
@@ -181,6 +187,13 @@ describe('an event that contradicts the ledger', () => {
     await other.payAmount(20_00);
     await runRecovery();
     expect(await other.readBalanceFen()).toBe(80_00);
+  });
+
+  test('gets a company without an adviser assigned to one', async () => {
+    const { companyId } = await injectExcessiveRefund();
+    await db.doc(`Company/${companyId}`).update({ advisorId: null });
+    await runRecovery();
+    expect(await readRecord(`Company/${companyId}`)).toMatchObject({ advisorId: adviser.id });
   });
 
   test('stays open after a retry while the partner has not corrected it', async () => {

@@ -1,5 +1,6 @@
 import { AppError } from '@xincheng/domain';
 
+import { syncWallet } from './events.js';
 import {
   employees,
   invites,
@@ -17,6 +18,12 @@ export async function requireLinkedWallet(employee) {
     throw new AppError('wallet_not_linked', `Employee ${employee.id} has no walletUserId`);
   }
   return getRecord(wallets.doc(employee.id));
+}
+
+/** Ends the owner's payments and applies the last of them, so that `removeOwner` sees them all. */
+export async function stopPayments(context, walletId) {
+  await context.paymentPartner.cancelPaymentLinks({ walletId });
+  await syncWallet(context, walletId);
 }
 
 /**
@@ -75,15 +82,15 @@ export async function listWalletDeletionBlockers(userId) {
 }
 
 /** Unlinks a deleted account. Money that arrives later stays in the wallet for a new invite. */
-export async function unlinkOwnedWallets({ paymentPartner, getNow }, userId) {
+export async function unlinkOwnedWallets(context, userId) {
   for (const wallet of await listOwnedWallets(userId)) {
-    await paymentPartner.cancelPaymentLinks({ walletId: wallet.id });
+    await stopPayments(context, wallet.id);
     await db.runTransaction((transaction) =>
       removeOwner(transaction, {
         wallet,
         action: 'account_deletion',
         actorId: userId,
-        now: getNow(),
+        now: context.getNow(),
       }),
     );
   }
