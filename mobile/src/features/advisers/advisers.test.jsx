@@ -14,21 +14,6 @@ import {
 import { readDocuments, writeDocuments } from '../../../../test/support/emulator-data';
 
 
-const mockReadPaths = new Set();
-
-// Records every document that a query delivers to the app.
-jest.mock('firebase/firestore', () => {
-  const firestore = jest.requireActual('firebase/firestore');
-  function onSnapshot(target, options, onNext, onError) {
-    function recordSnapshot(snapshot) {
-      snapshot.docs?.forEach((document) => mockReadPaths.add(document.ref.path));
-      onNext(snapshot);
-    }
-    return firestore.onSnapshot(target, options, recordSnapshot, onError);
-  }
-  return { ...firestore, onSnapshot };
-});
-
 let adviser;
 let user;
 let threadId;
@@ -57,6 +42,21 @@ async function sendText(text) {
 
 function failNextCall(services) {
   services.firebase.callFunction.mockRejectedValueOnce(new AppError('unreachable', 'No answer'));
+}
+
+/** Returns the set to which the path of every document that a query delivers is added. */
+function recordReadPaths() {
+  const firestore = jest.requireActual('@firebase/firestore');
+  const { onSnapshot } = firestore;
+  const readPaths = new Set();
+  jest.spyOn(firestore, 'onSnapshot').mockImplementation((target, options, onNext, onError) => {
+    function recordSnapshot(snapshot) {
+      snapshot.docs?.forEach((document) => readPaths.add(document.ref.path));
+      onNext(snapshot);
+    }
+    return onSnapshot(target, options, recordSnapshot, onError);
+  });
+  return readPaths;
 }
 
 async function expectStoredTexts(expectedTexts) {
@@ -157,7 +157,8 @@ test('a thread of 5,000 messages opens with one page of reads', async () => {
   ]);
   while (entries.length > 0) await writeDocuments(Object.fromEntries(entries.splice(0, 500)));
 
+  const readPaths = recordReadPaths();
   await openChat();
   await screen.findByText('第 5000 条');
-  expect([...mockReadPaths].filter((path) => path.startsWith(collectionPath))).toHaveLength(30);
+  expect([...readPaths].filter((path) => path.startsWith(collectionPath))).toHaveLength(30);
 });

@@ -134,6 +134,7 @@ describe('an assigned company’s funds', () => {
       companyId,
       topUpId: `unknown-${companyId}`,
       amountFen: 50_00,
+      reference: 'CZ0001',
     });
     await openFunds();
     await press(/找不到对应的充值/);
