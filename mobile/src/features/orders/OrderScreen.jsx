@@ -14,6 +14,7 @@ import { RowGroup } from '../../components/SurfaceCard';
 import { useRecord } from '../../data/use-records';
 import { useOpenRoute } from '../../navigation/routes';
 import { useParticipantRole, useThread } from '../advisers';
+import { OrderInsights } from '../subsidies';
 
 function WithdrawalLink({ companyId }) {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ function OrderDetails({ order, participantRole }) {
         )}
       <OrderTimeline order={order} />
       <OrderMaterials order={order} canUpload={isOpen && !isAdviser} />
+      <OrderInsights order={order} />
       <DetailPanel>
         <DetailRow label={t('orders.order.reference')} value={order.reference} />
         {order.companyId && thread && (
