@@ -31,6 +31,7 @@ export async function createCompany({ userId, input }) {
         inviteEpoch: 0,
         headcount: 0,
         departments: [],
+        rosterRevision: 0,
         fundedFen: 0,
         reservedFen: 0,
         grantedFen: 0,

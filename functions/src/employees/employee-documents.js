@@ -5,15 +5,8 @@ import { getCompanyReference } from '../platform/access.js';
 import { getTimestamp, getToday, listRecords, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
-const MAX_IN_FILTER_LENGTH = 30;
 // The departments are listed in the Company document, which every admin screen reads.
 const MAX_DEPARTMENT_COUNT = 500;
-
-export function splitIntoChunks(items, chunkLength) {
-  return Array.from({ length: Math.ceil(items.length / chunkLength) }, (_, index) =>
-    items.slice(index * chunkLength, (index + 1) * chunkLength),
-  );
-}
 
 /** Returns the stored form of an output of `employeeSchema`, without its status. */
 export function toEmployeeFields({ cipher, reference, fields }) {
@@ -37,7 +30,10 @@ export function createEmployeeDocument({ cipher, reference, companyId, fields })
   });
 }
 
-/** Writes the company's counts after `changes`, which `recountCompanyEmployees` describes. */
+/**
+ * Writes the company's counts after `changes`, which `recountCompanyEmployees` describes, and
+ * advances its `rosterRevision`. Every edit and import of employees calls it.
+ */
 export function writeHeadcount(transaction, company, changes) {
   const counts = recountCompanyEmployees(company, changes);
   if (counts.departments.length > MAX_DEPARTMENT_COUNT) {
@@ -47,21 +43,20 @@ export function writeHeadcount(transaction, company, changes) {
       { limit: MAX_DEPARTMENT_COUNT },
     );
   }
-  transaction.update(getCompanyReference(company.id), { ...counts, updatedAt: getTimestamp() });
+  transaction.update(getCompanyReference(company.id), {
+    ...counts,
+    rosterRevision: company.rosterRevision + 1,
+    updatedAt: getTimestamp(),
+  });
 }
 
-/** Returns, decrypted, the company's employees who share a name or a number with any of `people`. */
-export async function listSimilarEmployees({ cipher, transaction, companyId, people }) {
-  const employees = db.collection('Employee').where('companyId', '==', companyId);
-  const queries = ['name', 'employeeNumber'].flatMap((field) => {
-    const values = [...new Set(people.map((person) => person[field]).filter(Boolean))];
-    return splitIntoChunks(values, MAX_IN_FILTER_LENGTH).map((chunk) =>
-      employees.where(field, 'in', chunk).select('name', 'employeeNumber', 'encrypted'),
-    );
-  });
-  const results = await Promise.all(queries.map((query) => listRecords(query, transaction)));
-  const recordsById = new Map(results.flat().map((record) => [record.id, record]));
-  return [...recordsById.values()].map((record) =>
-    cipher.decryptRecord(`Employee/${record.id}`, record),
+/** Returns, decrypted, what identifies each employee of the company who matches `filter`, if any. */
+export async function listEmployeeIdentities({ cipher, transaction, companyId, filter }) {
+  const allEmployees = db.collection('Employee').where('companyId', '==', companyId);
+  const query = filter ? allEmployees.where(filter) : allEmployees;
+  const records = await listRecords(
+    query.select('name', 'employeeNumber', 'encrypted'),
+    transaction,
   );
+  return records.map((record) => cipher.decryptRecord(`Employee/${record.id}`, record));
 }

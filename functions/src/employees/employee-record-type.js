@@ -8,11 +8,12 @@ import {
   idSchema,
   isArchivedOnDelete,
 } from '@xincheng/domain';
+import { Filter } from 'firebase-admin/firestore';
 
 import { findConflict } from './conflicts.js';
 import {
   createEmployeeDocument,
-  listSimilarEmployees,
+  listEmployeeIdentities,
   toEmployeeFields,
   writeHeadcount,
 } from './employee-documents.js';
@@ -28,16 +29,19 @@ import {
 import { db } from '../platform/firebase.js';
 
 async function assertNoConflict({ cipher, transaction, reference, company }, person) {
-  const companyId = company.id;
-  const employees = await listSimilarEmployees({
+  const { name, employeeNumber } = person;
+  const filter = Filter.or(
+    Filter.where('name', '==', name),
+    ...(employeeNumber ? [Filter.where('employeeNumber', '==', employeeNumber)] : []),
+  );
+  const employees = await listEmployeeIdentities({
     cipher,
     transaction,
-    companyId,
-    people: [person],
+    companyId: company.id,
+    filter,
   });
   const otherEmployees = employees.filter((employee) => employee.id !== reference.id);
   const conflict = findConflict(person, otherEmployees);
-  const { name, employeeNumber } = person;
   if (conflict === 'duplicate') {
     throw new AppError('employee_duplicate', 'Another employee has this name and idLast4', {
       name,

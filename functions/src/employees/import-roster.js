@@ -1,43 +1,65 @@
 import { findConflict } from './conflicts.js';
 import {
   createEmployeeDocument,
-  listSimilarEmployees,
-  splitIntoChunks,
+  listEmployeeIdentities,
   writeHeadcount,
 } from './employee-documents.js';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { db } from '../platform/firebase.js';
 import { decodeUpload } from '../platform/uploads.js';
 
-const CHUNK_ROW_COUNT = 300;
+// With their search index entries, these rows stay within Firestore's 10 MiB for a transaction.
+const CHUNK_ROW_COUNT = 200;
 
-/** Adds to each row its `conflict` with the stored employees, which is null for a new one. */
-async function findRowConflicts({ cipher, transaction, companyId }, rows) {
-  const people = rows.map((row) => row.fields);
-  const employees = await listSimilarEmployees({ cipher, transaction, companyId, people });
+/** Adds to each row its `conflict` with `employees`, which is null for a new one. */
+function checkRows(rows, employees) {
   return rows.map((row) => ({ ...row, conflict: findConflict(row.fields, employees) }));
 }
 
-/** Every employee write also writes the Company, so two imports at once cannot both add a row. */
-function storeChunk({ cipher, userId, companyId }, rows) {
+async function previewRows({ cipher, companyId }, rows) {
+  return checkRows(rows, await listEmployeeIdentities({ cipher, companyId }));
+}
+
+/**
+ * `knownRoster` is `{ revision, employees }` after the previous chunk. The employees are read again
+ * only if someone else has changed them since, such as a second import of the same file.
+ */
+function storeChunk({ cipher, userId, companyId }, rows, knownRoster) {
   return db.runTransaction(async (transaction) => {
     const company = await requireCompanyAdmin(userId, companyId, transaction);
-    const checkedRows = await findRowConflicts({ cipher, transaction, companyId }, rows);
+    const employees =
+      company.rosterRevision === knownRoster?.revision
+        ? knownRoster.employees
+        : await listEmployeeIdentities({ cipher, transaction, companyId });
+    const checkedRows = checkRows(rows, employees);
+    const newPeople = checkedRows.filter((row) => !row.conflict).map((row) => row.fields);
+
     const added = [];
-    for (const { fields } of checkedRows.filter((row) => !row.conflict)) {
+    for (const fields of newPeople) {
       const reference = db.collection('Employee').doc();
       added.push(createEmployeeDocument({ cipher, reference, companyId, fields }));
       transaction.create(reference, added.at(-1));
     }
     writeHeadcount(transaction, company, { added });
-    return checkedRows;
+    const roster = {
+      revision: company.rosterRevision + 1,
+      employees: [...employees, ...newPeople],
+    };
+    return { checkedRows, roster };
   });
 }
 
 async function storeRows(context, rows) {
   const checkedRows = [];
-  for (const chunk of splitIntoChunks(rows, CHUNK_ROW_COUNT)) {
-    checkedRows.push(...(await storeChunk(context, chunk)));
+  let knownRoster = null;
+  for (let index = 0; index < rows.length; index += CHUNK_ROW_COUNT) {
+    const chunk = await storeChunk(
+      context,
+      rows.slice(index, index + CHUNK_ROW_COUNT),
+      knownRoster,
+    );
+    checkedRows.push(...chunk.checkedRows);
+    knownRoster = chunk.roster;
   }
   return checkedRows;
 }
@@ -52,7 +74,7 @@ export async function importRoster({ cipher, userId, input: { companyId, file, i
   const { parseRoster } = await import('./parse-roster.js');
   const { employees, locations, errors } = await parseRoster(decodeUpload(file), file.name);
   const rows = employees.map((fields, index) => ({ fields, location: locations[index] }));
-  const processRows = isPreview ? findRowConflicts : storeRows;
+  const processRows = isPreview ? previewRows : storeRows;
   const checkedRows = await processRows({ cipher, userId, companyId }, rows);
 
   const listRows = (conflict) =>
