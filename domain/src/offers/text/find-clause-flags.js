@@ -1,4 +1,4 @@
-import { CLAUSE_RULES } from './clause-rules.js';
+import { CLAUSE_RULES } from './clause-rules/index.js';
 import { compilePhrases, listStatements } from './match.js';
 import { createOfferFlag } from '../rules.js';
 
@@ -10,16 +10,22 @@ const TRAINING_COST_PHRASES = compilePhrases(
 const PENALTY_PHRASES = compilePhrases(
   '违约金[^,\\d]{0,6}NUMBER元',
   'NUMBER元的?(?:作为)?违约金',
-  '赔偿(?:EMPLOYER)?NUMBER元',
+  '(?:赔偿|赔付)(?:EMPLOYER)?NUMBER元',
 );
 const UNPRORATED_PENALTY_PHRASES = compilePhrases(
-  '培训费用?(?:总额)?的?(?:[2-9]|1\\.\\d|\\d\\d)倍|(?:[2-9]|\\d\\d)倍[^,]{0,4}培训费',
+  '培训费用?(?:总额)?的?(?:(?:[2-9]|1\\.\\d|\\d\\d)倍|(?:1[1-9]|[2-9]\\d)\\d%)|(?:[2-9]|\\d\\d)倍[^,]{0,4}培训费',
   '(?:全额|全部)(?:退还|返还|赔偿|支付|偿还)~培训费|(?:退还|返还|赔偿|偿还|支付)(?:全额|全部)的?培训费|培训费用?全额[退返赔]',
-  '(?:无论|不论|不管)[^,]{0,12}(?:服务|履行|多久|何时)|不[按予因随][^,]{0,10}(?:递减|折算|分摊|减少)',
+  '(?:无论|不论|不管)[^,]{0,12}(?:服务|履行|多久|多长|何时|年限)|不[按予因随][^,]{0,10}(?:递减|折算|分摊|减少)',
 );
 const MONTHLY_PAY_PHRASES = compilePhrases(
   '按月(?:发放|支付|结算|计发)|月结|[每次]月\\d{1,2}[日号]前?~(?:发|支付|结)|每月(?:发放|支付|结算)1次',
 );
+const SHORT_PAY_PERIOD = /0\.5个月|(?<!月)15[天日]|[周日]结|每2?周[^,]{0,4}(?:结|发|支付)|2次/;
+const PART_TIME_EXEMPT_CODES = [
+  'no_written_contract',
+  'social_insurance_waived',
+  'housing_fund_missing',
+];
 const LOW_ACCESS_JOB =
   /(?:岗位|职位|担任|从事|录用[你您]?为)[^,]{0,6}(?:保洁|保安|前台|服务员|收银|普工|司机|门卫|快递员|骑手|搬运|洗碗|操作工|分拣)/;
 
@@ -46,17 +52,8 @@ function findTrainingPenaltyQuote(sentences) {
 /** Returns the flags that a clause raises by its wording. `terms` is the result of the readers. */
 export function findClauseFlags(sentences, terms) {
   const isPartTime = terms.termType.value === 'part_time';
-  const isPaidTwiceAMonth = sentences.some(({ text }) =>
-    /0\.5个月|15[天日]|[周日]结|每[2两]?周[^,]{0,4}(?:结|发|支付)|2次/.test(
-      text.replace(/月15日/g, ''),
-    ),
-  );
+  const isPaidTwiceAMonth = sentences.some(({ text }) => SHORT_PAY_PERIOD.test(text));
   const hasLowAccessJob = sentences.some(({ text }) => LOW_ACCESS_JOB.test(text));
-  const partTimeExemptCodes = [
-    'no_written_contract',
-    'social_insurance_waived',
-    'housing_fund_missing',
-  ];
   return [
     ...CLAUSE_RULES.map((rule) => [rule.code, findRuleQuote(rule, sentences)]),
     ['training_penalty_excessive', findTrainingPenaltyQuote(sentences)],
@@ -66,6 +63,6 @@ export function findClauseFlags(sentences, terms) {
       isPartTime && !isPaidTwiceAMonth && listStatements(sentences, MONTHLY_PAY_PHRASES)[0]?.quote,
     ],
   ]
-    .filter(([code, quote]) => quote && !(isPartTime && partTimeExemptCodes.includes(code)))
+    .filter(([code, quote]) => quote && !(isPartTime && PART_TIME_EXEMPT_CODES.includes(code)))
     .map(([code, quote]) => createOfferFlag(code, { quote }));
 }

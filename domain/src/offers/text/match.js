@@ -1,7 +1,7 @@
 import { DAYS_PER_MONTH } from './normalize-dates.js';
 
 const DENIAL =
-  '不[得会应予再准需用必设搞因以向对收]|不能|不可|不允许|不存在|不实行|不采用|不执行|不要求|不强制|不限制|不涉及|不提倡|不属于|不视为|不作为|不安排|不约定|不承担|不构成' +
+  '不[得会应予再准需用必设搞因以向对收]|不能|不可|不允许|不存在|不实行|不采用|不执行|不要求|不强制|不限制|不涉及|不提倡|不属于|不视为|不作为|不安排|不约定|不承担|不构成|不是|[并而]非|不采取|不使用' +
   '|[无毋][需须权]|禁止|严禁|杜绝|拒绝|没有|[绝决从]不|[请切]勿|反对|告别';
 const DENIED_PREFIX_PATTERN = new RegExp(`${DENIAL}|[不无免零0非未](任何|另行|额外|被)?$`);
 const MAX_PREFIX_LENGTH = 50;
@@ -13,7 +13,7 @@ const MACROS = {
     '(?<![\\d.])(?<count>\\d{1,3}(?:\\.\\d{1,2})?)个?(?:自然|工作)?(?<unit>周?年|月|周|星期|天|日)',
   NUMBER: '(?<![\\d.])(?<value>\\d{1,9}(?:\\.\\d{1,2})?)',
   // Words that may stand between a term's name and its value.
-  LINK: '(?:[为是共计定暂设自从起止即约由的按:(),]|期限|时间|时长|约定|最长|一般|统一|长达|原则上|首次|固定|入职|报到|用工|之日|某日|开始|计算){0,10}',
+  LINK: '(?:[为是共计定暂设自从起止即约由的按将:(),]|后的?前|期限|时间|时长|约定|最长|一般|统一|长达|原则上|首次|固定|入职|报到|用工|之日|某日|开始|计算){0,10}',
   '~': `(?:(?!${DENIAL})[^,]){0,14}?`,
   '…': `(?:(?!${DENIAL}).){0,36}?`,
 };
@@ -40,14 +40,16 @@ function isDenied(text, index) {
 }
 
 /** Returns the matches of `phrases` in `text` that their own clause does not deny. */
-export function listAssertions(text, phrases) {
+function listAssertions(text, phrases) {
+  // `search` is much cheaper than `matchAll`, which copies its pattern, and most phrases are absent.
   return phrases
+    .filter((phrase) => text.search(phrase) >= 0)
     .flatMap((phrase) => [...text.matchAll(phrase)])
     .filter((match) => !isDenied(text, match.index));
 }
 
 /** True when any of `phrases` occurs in `text`, denied or not. */
-export function mentionsPhrase(text, phrases) {
+function mentionsPhrase(text, phrases) {
   return phrases.some((phrase) => text.search(phrase) >= 0);
 }
 
@@ -71,7 +73,7 @@ export function toDays({ count, unit }) {
 }
 
 const RESTATEMENT_PHRASES = compilePhrases(
-  '责令|诈骗|骗局|骗子|冒充|谨防|警惕|举报|(属于?|[系是为])违法|(约定|条款|承诺|协议|声明)[^,]{0,4}无效',
+  '(?:乙方|劳动者)(?:拒绝|不与)[^,]{0,12}合同的|责令|诈骗|骗局|骗子|冒充|谨防|警惕|举报|(属于?|[系是为])违法|(约定|条款|承诺|协议|声明)[^,]{0,4}无效',
   '(?<![向给,]|未经|违反|遵守)EMPLOYER(如果?|若)?(未依法|未按|未及时|未足额|未与|未为|违法|违反|逾期|拖欠|克扣|强迫|强令|以暴力|自用工)[^,]{0,40}(的|,)',
   '(如果?|若|因)EMPLOYER(未|不|违)',
   '的,EMPLOYEE(可以?|有权)[^,]{0,8}(解除|投诉|拒绝|仲裁)',

@@ -10,7 +10,7 @@ const RANGE_PATTERNS = [DATE, YEARLESS_DATE].map(
   (start) => new RegExp(`${start}${RANGE_SEPARATOR}${END_DATE}`, 'g'),
 );
 const START_DATE_PATTERN = new RegExp(
-  `(?:入职|报到|到岗|上岗|起始|合同)[^\\d]{0,8}${DATE}|${DATE}[^\\d]{0,8}(?:入职|报到|到岗|上岗)`,
+  `(?:入职|报到|到岗|上岗|起始|合同|期限)[^\\d]{0,8}${DATE}|${DATE}[^\\d]{0,8}(?:入职|报到|到岗|上岗)`,
 );
 const OPEN_RANGE_PATTERN = new RegExp(
   `(试用期|合同期?|期限)([^\\d]{0,10}?)(?:截止?)?[至到]${DATE}`,

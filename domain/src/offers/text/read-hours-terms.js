@@ -56,7 +56,8 @@ function listTimeRanges(text) {
   return [...text.matchAll(TIME_RANGE_PATTERN)].map((match) => {
     const start = toHour(...match.slice(1, 4));
     const end = toHour(...match.slice(4, 7));
-    const wrapHours = start > 12 || match[4] === '次日' ? 24 : 12;
+    // An end before the start is on the 12-hour clock (9:00-6:00), or else on the next day.
+    const wrapHours = end + 12 > start && match[4] !== '次日' ? 12 : 24;
     const label = text
       .slice(Math.max(0, match.index - 6), match.index)
       .split(',')

@@ -4,6 +4,8 @@ import { sumBy } from '../../core/money.js';
 const AMOUNT_PATTERN =
   /(?<![\d.a-z-]|\d:)(\d{1,7}(?:\.\d{1,2})?)(?:元?[-~至到]\d{1,7})?(?![\d.:%个年天日号人名次倍薪分周岁]|月(?!薪)|小时)(元?)/g;
 const PHASE_PATTERN = /(试用期?(?:满|后|结束|通过|合格|考核)|通过试用|转正|正式)|试用/g;
+// In 试用期3个月，月薪9000元 the wage may be the regular one.
+const PROBATION_LENGTH_PATTERN = /^试用[^,\d]{0,6}[\d.]{1,4}个?月\)?,(?!期间)/;
 const MAX_LABEL_LENGTH = 24;
 
 // The last of these words before an amount says what the amount is.
@@ -12,14 +14,20 @@ const KIND_PATTERN = new RegExp(
     '(?<excluded>加班(?:费|工资|补贴)|(?:夜班|中班|高温|低温|有毒有害|井下)(?:津贴|补贴|补助|费))',
     '(?<base>基本月?(?:工资|薪[资酬]?)|基础(?:工资|薪资)|底薪)',
     '(?<component>(?:绩效|岗位|职务|技能|工龄|浮动|考核)(?:工资|奖金?|津贴|薪[资酬]?|补贴)|绩效|提成|全勤奖?)',
-    '(?<other>最低工资(?:标准)?|(?:病假|待岗|年终|平均)工资|补贴|津贴|补助|[餐房车饭话]补|奖|费|[押约偿证积]金|罚|扣|基数|补偿|赔|社保|福利|报销|股|电话|编号|满|业绩|销售额|预支)',
+    '(?<other>最低工资(?:标准)?|(?:病假|待岗|年终|平均)工资|补贴|津贴|补助|[餐房车饭话]补|奖|费|[押约偿证积]金|罚|扣|基数|补偿|赔|社保|福利|报销|股|电话|编号|满|业绩|销售额|预支|(?<!不)[少减]|(?:涨|增加|上调|提高)(?![至到为]))',
     '(?<annual>年薪|年度?总?(?:收入|薪酬|工资|包))',
     '(?<total>[月时日]薪|工资|薪[资酬水金]|报酬|待遇|收入|税前|税后|到手)',
   ].join('|'),
   'g',
 );
 
+const BARE_LABEL_PATTERN =
+  /^(?:试用期?[间内满]?|转正|正式|之?后|期间|[为是:(则按]|调整|发放|支付|执行|标准|每个?月|每小时){1,7}$/;
+const WORK_DAYS_PER_MONTH = 21.75;
+
+const REDUCTION_PHRASES = compilePhrases('试用(?!期?(?:满|后))~(?:少发?|减少?|低|下调)NUMBER元');
 const PERCENT_PHRASES = compilePhrases(
+  '(?:为|按照?)(?:转正|正式)[^,%\\d]{0,8}的NUMBER%',
   '试用(?!期?(?:满|后|结束))[^%]{0,36}?(?<cut>下浮|下调|减少|降低|扣除?|少发?|(?<!不|不得)低)?NUMBER%',
 );
 const UNPAID_PROBATION_PHRASES = compilePhrases(
@@ -41,10 +49,8 @@ function readKind(label, suffix, hasWageTopic) {
   const [nextWord] = suffix.replace(/^(?:\/月)?的?/, '').matchAll(KIND_PATTERN);
   const word = lastWord ?? (nextWord?.index === 0 ? nextWord : null);
   if (word) return Object.keys(word.groups).find((kind) => word.groups[kind]);
-  const isBare = /^(?:试用期?[间内满]?|转正|正式|之?后|[为是:(则]|调整|每月|每小时){1,6}$/.test(
-    label,
-  );
-  return isBare && (hasWageTopic || /试用|转正/.test(label)) ? 'total' : 'other';
+  const isAboutWage = hasWageTopic || /试用|转正|每小时/.test(label);
+  return isAboutWage && BARE_LABEL_PATTERN.test(label) ? 'total' : 'other';
 }
 
 /** Returns each amount of a sentence with its `kind`, `period` and whether it `isProbation`. */
@@ -65,10 +71,12 @@ function listAmounts({ text, quote }) {
 
     const phase = phases.filter(({ index }) => index < match.index).at(-1);
     const isProbation = /^(?:\/月)?\(试用期?\)/.test(suffix) || (Boolean(phase) && !phase[1]);
+    const isAmbiguous =
+      isProbation && PROBATION_LENGTH_PATTERN.test(text.slice(phase?.index, match.index));
     const kind = readKind(label, suffix, hasWageTopic);
     const isIncluded = /(?<!不包?)(?:含|包括)|其中/.test(text.slice(0, match.index).slice(-40));
     const amountFen = Math.round(match[1] * 100);
-    return [{ amountFen, kind, period, isProbation, isIncluded, quote, text }];
+    return [{ amountFen, kind, period, isProbation, isAmbiguous, isIncluded, quote, text }];
   });
 }
 
@@ -85,6 +93,20 @@ function findAnnualWage(amounts) {
   };
 }
 
+/** An intern's daily allowance is not a wage. */
+function findDailyWage(amounts) {
+  const daily = amounts.find(
+    ({ kind, period, text }) => kind === 'total' && period === 'day' && !/实习|兼职/.test(text),
+  );
+  return (
+    daily && {
+      value: Math.round(daily.amountFen * WORK_DAYS_PER_MONTH),
+      quote: daily.quote,
+      basis: 'total',
+    }
+  );
+}
+
 /** Returns a month's pay without the overtime and hazard allowances that it is said to include. */
 function findMonthlyWage(amounts) {
   const monthly = amounts.filter(({ period }) => period === 'month');
@@ -97,7 +119,7 @@ function findMonthlyWage(amounts) {
     const excludedFen = sumAmounts(listKind('excluded').filter(({ isIncluded }) => isIncluded));
     return { value: total.amountFen - excludedFen, quote: total.quote, basis: 'total', baseFen };
   }
-  if (!base) return findAnnualWage(amounts);
+  if (!base) return findAnnualWage(amounts) ?? findDailyWage(amounts);
   const componentFen = sumAmounts(listKind('component'));
   const basis = componentFen > 0 ? 'total' : 'base';
   return { value: baseFen + componentFen, quote: base.quote, basis, baseFen };
@@ -125,24 +147,52 @@ function comparePay(probationWage, regularWage) {
   return regularWage.baseFen ? (probationWage.baseFen * 100) / regularWage.baseFen : 100;
 }
 
+/** An ambiguous amount is the probation's only when the regular wage is stated elsewhere. */
+function findWages(amounts) {
+  const findWageWhere = (isMatch) => findMonthlyWage(amounts.filter(isMatch));
+  const regularWage = findWageWhere(({ isProbation }) => !isProbation);
+  const probationWage = findWageWhere(
+    ({ isProbation, isAmbiguous }) => isProbation && !isAmbiguous,
+  );
+  const ambiguousWage = findWageWhere(({ isAmbiguous }) => isAmbiguous);
+  return regularWage
+    ? { regularWage, probationWage: probationWage ?? ambiguousWage }
+    : { regularWage: ambiguousWage, probationWage };
+}
+
+/** Works the probation wage out from a stated percentage or reduction of the regular wage. */
+function deriveProbationWage(sentences, regularWage, statedPercent) {
+  if (statedPercent?.value === 0) return statedPercent;
+  if (statedPercent) {
+    return {
+      ...statedPercent,
+      value: Math.round((regularWage?.value * statedPercent.value) / 100),
+    };
+  }
+  const [reduction] = listStatements(sentences, REDUCTION_PHRASES);
+  return (
+    reduction && {
+      value: regularWage?.value - reduction.groups.value * 100,
+      quote: reduction.quote,
+    }
+  );
+}
+
 /** Reads the regular, probation and hourly pay as `{ [field]: { value, quote } }`. */
 export function readPayTerms(sentences) {
   const amounts = sentences.flatMap(listAmounts);
-  const regularWage = findMonthlyWage(amounts.filter(({ isProbation }) => !isProbation));
-  const probationWage = findMonthlyWage(amounts.filter(({ isProbation }) => isProbation));
+  const { regularWage, probationWage: statedWage } = findWages(amounts);
   const statedPercent = findStatedPercent(sentences);
+  const probationWage = statedWage ?? deriveProbationWage(sentences, regularWage, statedPercent);
+  const percent =
+    statedPercent && !statedWage ? statedPercent.value : comparePay(probationWage, regularWage);
   const hourly = amounts.find(
     ({ kind, period }) => period === 'hour' && ['total', 'base'].includes(kind),
   );
-  const derivedWage = statedPercent && {
-    value:
-      statedPercent.value === 0 ? 0 : Math.round((regularWage?.value * statedPercent.value) / 100),
-    quote: statedPercent.quote,
-  };
   return {
     monthlyWageFen: regularWage,
-    probationWageFen: probationWage ?? derivedWage,
-    probationPayPercent: statedPercent ?? { value: comparePay(probationWage, regularWage) },
+    probationWageFen: probationWage,
+    probationPayPercent: { value: Math.min(percent, statedPercent?.value ?? 100) },
     hourlyWageFen: hourly && { value: hourly.amountFen, quote: hourly.quote },
   };
 }

@@ -6,7 +6,8 @@ const LIST_MARKER_PATTERN =
 const FIELD_LABEL_PATTERN = /^[^，,。]{1,10}[:：]/;
 const CELL_SEPARATOR_PATTERN = /[|｜\t]| {2,40}|\u3000/;
 const SENTENCE_PATTERN = /[^。；;！!]+[。；;！!]?/g;
-const LEAD_IN_PATTERN = /(下列|以下|如下|之一)[^:]{0,40}:$/;
+const LEAD_IN_PATTERN = /^.{0,60}(下列|以下|如下|之一)[^:]{0,40}:/;
+const SECTION_PATTERN = /^(第.{1,4}[条章]|[一二三四五六七八九十]{1,3}、)/;
 const HEADING_PATTERN = /^[^\d,:]{2,10}:?$/;
 const UNCHECKED_OPTION_PATTERN = /[□☐][^□☐☑☒√✓✔■]{0,60}/g;
 const MIN_WRAPPED_LINE_LENGTH = 24;
@@ -21,8 +22,12 @@ function splitCells(line) {
 
 /** A PDF breaks a paragraph into lines of one width, in the middle of a sentence or a word. */
 function continuesLine(previousLine, line) {
+  const isUnfinished =
+    previousLine.length >= MIN_WRAPPED_LINE_LENGTH ||
+    /[，,、为是至起的]$/.test(previousLine) ||
+    (/[，。]/.test(previousLine) && /[，。；]/.test(line));
   return (
-    previousLine.length >= MIN_WRAPPED_LINE_LENGTH &&
+    isUnfinished &&
     !/[。；;！!：:|]$/.test(previousLine) &&
     !LIST_MARKER_PATTERN.test(line) &&
     !FIELD_LABEL_PATTERN.test(line) &&
@@ -72,9 +77,32 @@ function normalizeCharacters(source) {
     .replace(/[\s_*"“”「」【】[\]\u200b\ufeff]|[。;!]$/g, '')
     .replace(/[—–－]/g, '-')
     .replace(/[〜∼]/g, '~')
+    .replace(/试工期|试岗期|考察期|见习期/g, '试用期')
     .replace(/:{2,9}/g, ':')
     .replace(/([一二两三四五六七八九十壹贰叁肆伍陆柒捌玖拾]{1,3})\(\d{1,3}\)/g, '$1')
     .replace(/(\d)\([一二两三四五六七八九十壹贰叁肆伍陆柒捌玖拾]{1,3}\)/g, '$1');
+}
+
+/** Returns the text that opens the list of `segment`, given that of the `previous` segment. */
+function findLeadIn(segment, previous, previousLeadIn) {
+  const isContinued = /[；;：:]$/.test(previous.quote);
+  const newLeadIn = isContinued && LEAD_IN_PATTERN.exec(previous.text)?.[0];
+  if (newLeadIn) return newLeadIn;
+  const isListItem = isContinued || LIST_MARKER_PATTERN.test(segment.quote);
+  return isListItem && !SECTION_PATTERN.test(segment.quote) ? previousLeadIn : '';
+}
+
+/** Prefixes `text` with the heading above it, or names the probation to which 期间 refers. */
+function inheritSubject(text, previous) {
+  if (previous.text.includes('试用')) {
+    const resolvedText = text.replace(/^在?[此该]?[期其]间/, '试用期间');
+    if (resolvedText !== text) return resolvedText;
+  }
+  const hasHeading =
+    HEADING_PATTERN.test(previous.text) &&
+    !/[。；;！!]$/.test(previous.quote) &&
+    !FIELD_LABEL_PATTERN.test(text);
+  return hasHeading ? `${previous.text.replace(':', '')}:${text}` : text;
 }
 
 /**
@@ -93,25 +121,11 @@ export function splitSentences(offerText) {
   return segments.map((segment, index) => {
     const previous = segments[index - 1] ?? { text: '', quote: '' };
     const text = normalizeDates(segment.text, startDate);
-    const isListItem = LIST_MARKER_PATTERN.test(segment.quote) || /[；;]$/.test(previous.quote);
-    if (LEAD_IN_PATTERN.test(previous.text)) leadIn = previous.text;
-    else if (/[；;]$/.test(previous.quote) && !leadIn) leadIn = findInlineLeadIn(previous.text);
-    else if (!isListItem || /^(第.{1,4}[条章]|[一二三四五六七八九十]{1,3}、)/.test(segment.quote))
-      leadIn = '';
-
-    const hasHeading =
-      HEADING_PATTERN.test(previous.text) &&
-      !/[。；;！!]$/.test(previous.quote) &&
-      !FIELD_LABEL_PATTERN.test(text);
-    const heading = hasHeading ? `${previous.text.replace(':', '')}:` : '';
+    leadIn = findLeadIn(segment, previous, leadIn);
     const previousText = segments
       .slice(Math.max(0, index - 2), index)
       .map((item) => item.text)
       .join();
-    return { quote: segment.quote, text: heading + text, previousText, leadIn };
+    return { quote: segment.quote, text: inheritSubject(text, previous), previousText, leadIn };
   });
-}
-
-function findInlineLeadIn(text) {
-  return /^.{0,40}(下列|以下|如下|之一)[^:]{0,40}:/.exec(text)?.[0] ?? '';
 }

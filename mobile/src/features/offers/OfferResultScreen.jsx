@@ -153,6 +153,7 @@ function OfferResult({ check, isNew }) {
   return (
     <>
       <RiskSummary check={check} problems={problems} />
+      <LegalNotice />
       {!check.isChinese && <Notice hue="warning" message={t('offers.result.notChinese')} />}
       <ModelReview check={check} isNew={isNew} />
       {problems.map((flag) => (
@@ -160,7 +161,6 @@ function OfferResult({ check, isNew }) {
       ))}
       {missingTerms.length > 0 && <MissingTerms flags={missingTerms} />}
       <ResultActions check={check} problems={problems} />
-      <LegalNotice />
     </>
   );
 }

@@ -18,7 +18,7 @@ import { SPACING } from '../../theme';
 
 export const TOPIC_STYLES = {
   startup: { icon: Rocket, hue: 'pink' },
-  subsidy: { icon: HandCoins, hue: 'warning' },
+  subsidy: { icon: HandCoins, hue: 'accent' },
   employment: { icon: Users, hue: 'info' },
   tax: { icon: Receipt, hue: 'teal' },
 };

@@ -55,7 +55,7 @@ function SubsidyFilters({ audience, cityCode, onAudienceChange, onCityChange }) 
   const { formatCity } = useFormat();
   const [isCityOpen, setIsCityOpen] = useState(false);
   return (
-    <Row gap="sm" justify="space-between" isWrapping>
+    <Row gap="none" justify="space-between" isWrapping>
       <Row gap="sm">
         {SERVICE_AUDIENCES.map((value) => (
           <Chip

@@ -60,15 +60,12 @@ function SubsidyDetails({ subsidy, state, audience }) {
     <>
       <HeroCard
         label={`${localizeText(subsidy.regionName)} · ${t(`subsidies.audiences.${audience}`)}`}
-        stats={[
-          {
-            label: t('subsidies.detail.amount'),
-            value: subsidy.amount ? localizeText(subsidy.amount.label) : t('subsidies.noAmount'),
-          },
-        ]}
       >
         <AppText role="heading" variant="title" tone="onHero">
           {localizeText(subsidy.name)}
+        </AppText>
+        <AppText tone="onHero">
+          {subsidy.amount ? localizeText(subsidy.amount.label) : t('subsidies.noAmount')}
         </AppText>
       </HeroCard>
       {state !== 'current' && (
