@@ -41,8 +41,11 @@ export function createFakeBilling({ storage, chooseOutcome }) {
     return { status: 'purchased', transaction: toTransaction(payment) };
   }
 
+  /** Like a store, it lists a service only until it is finished, and a paper for good. */
   async function listTransactions() {
-    return (await readPayments()).filter((payment) => !payment.isPending).map(toTransaction);
+    const isListed = ({ productId, isPending, isFinished }) =>
+      !isPending && (!isFinished || productId.startsWith('paper.'));
+    return (await readPayments()).filter(isListed).map(toTransaction);
   }
 
   async function approvePendingPayments() {

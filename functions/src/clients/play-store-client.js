@@ -23,14 +23,17 @@ export function createPlayStoreClient({ packageName, apiOptions }) {
     });
   }
 
-  /** The library's errors quote the request URL, which holds the token, so none is passed on. */
-  async function requestPurchases(sendRequest) {
+  /**
+   * A failure can be retried unless its status is in `refusalStatuses`. The library's errors quote
+   * the request URL, which holds the token, so none is passed on.
+   */
+  async function requestPurchases(sendRequest, refusalStatuses = []) {
     api ??= await loadApi();
     try {
       return (await sendRequest(api.purchases)).data;
     } catch (error) {
       const message = `Google Play request failed with status ${error.status ?? error.code}`;
-      if (UNKNOWN_TOKEN_STATUSES.includes(error.status)) {
+      if (refusalStatuses.includes(error.status)) {
         throw new AppError('purchase_invalid_receipt', message);
       }
       throw new AppError('purchase_store_unreachable', message);
@@ -38,8 +41,9 @@ export function createPlayStoreClient({ packageName, apiOptions }) {
   }
 
   async function verifyReceipt({ productId, receipt: token }) {
-    const purchase = await requestPurchases(({ products }) =>
-      products.get({ packageName, productId, token }),
+    const purchase = await requestPurchases(
+      ({ products }) => products.get({ packageName, productId, token }),
+      UNKNOWN_TOKEN_STATUSES,
     );
     return {
       transactionId: token,

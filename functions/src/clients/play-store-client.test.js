@@ -79,6 +79,13 @@ describe('acknowledgeReceipt', () => {
     expect(requestLines).toEqual([`POST ${TOKEN_PATH}:acknowledge`]);
   });
 
+  test('does not call the receipt invalid when a concurrent call consumed it first', async () => {
+    replies = [{ status: 400 }];
+    await expect(
+      client.acknowledgeReceipt({ ...RECEIPT, isConsumable: true }),
+    ).rejects.toMatchObject({ code: 'purchase_store_unreachable' });
+  });
+
   test('consumes a consumable product', async () => {
     await client.acknowledgeReceipt({ ...RECEIPT, isConsumable: true });
     expect(requestLines).toEqual([`POST ${TOKEN_PATH}:consume`]);

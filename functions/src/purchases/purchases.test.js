@@ -176,7 +176,7 @@ describe('a refund', () => {
 });
 
 describe('a service order', () => {
-  const createOrder = () => placeOrder(user, { serviceId: 'partner-verification' });
+  const createOrder = () => placeOrder(user, { serviceId: 'personal-insurance' });
   const getStatus = async (orderId) => (await getRecord(db.doc(`ServiceOrder/${orderId}`))).status;
 
   test('is paid by its own receipt only', async () => {

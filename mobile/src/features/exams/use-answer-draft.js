@@ -8,26 +8,31 @@ import { useStoredValue } from '../../data/use-stored-value';
  */
 export function useAnswerDraft({ name, revision, questionCount }) {
   const { value, isLoading, saveValue } = useStoredValue(name);
-  const draft =
-    value?.revision === revision
-      ? value
-      : { revision, questionIndex: 0, answers: Array(questionCount).fill(null) };
-  const { answers, questionIndex } = draft;
-  const updateDraft = (patch) => saveValue({ id: randomUUID(), ...draft, ...patch });
+  const emptyDraft = { revision, questionIndex: 0, answers: Array(questionCount).fill(null) };
+  const toDraft = (storedValue) => (storedValue?.revision === revision ? storedValue : emptyDraft);
+  const draft = toDraft(value);
+
+  /** Patches the latest value, since two quick taps can both precede the next render. */
+  function updateDraft(getPatch) {
+    return saveValue((storedValue) => {
+      const latestDraft = toDraft(storedValue);
+      return { id: randomUUID(), ...latestDraft, ...getPatch(latestDraft) };
+    });
+  }
 
   function chooseOption(optionIndex) {
-    const replaceAnswer = (answer, index) => (index === questionIndex ? optionIndex : answer);
-    return updateDraft({ answers: answers.map(replaceAnswer) });
+    const replaceAnswer = (answer, index) => (index === draft.questionIndex ? optionIndex : answer);
+    return updateDraft(({ answers }) => ({ answers: answers.map(replaceAnswer) }));
   }
 
   return {
     ...draft,
     isLoading,
     questionCount,
-    answeredCount: answers.filter((answer) => answer !== null).length,
-    isLastQuestion: questionIndex === questionCount - 1,
+    answeredCount: draft.answers.filter((answer) => answer !== null).length,
+    isLastQuestion: draft.questionIndex === questionCount - 1,
     chooseOption,
-    showQuestion: (index) => updateDraft({ questionIndex: index }),
+    showQuestion: (questionIndex) => updateDraft(() => ({ questionIndex })),
     clearDraft: () => saveValue(null),
   };
 }

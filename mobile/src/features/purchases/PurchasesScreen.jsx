@@ -110,9 +110,13 @@ export function PurchasesScreen() {
     orderBy: ['createdAt', 'desc'],
   });
   const isDisabled = !isOnline || !purchase.hasStore || purchase.isBuying || purchase.isRestoring;
+  // A pending or unverified payment can complete while its notice shows.
+  const isDelivered = useEntitlements().records.some(
+    ({ paperId }) => paperId === purchase.item?.paperId,
+  );
   const footer = (
     <>
-      <PurchaseNotice purchase={purchase} />
+      {!isDelivered && <PurchaseNotice purchase={purchase} />}
       <Button
         label={t('purchases.restore')}
         variant="tonal"
