@@ -23,7 +23,7 @@ import { AppError, toLocalDate } from '@xincheng/domain';
 export { createUser } from '../../dev/backend/users';
 
 const secureItems = new Map();
-const secureStore = {
+export const secureStore = {
   getItem: async (name) => secureItems.get(name),
   setItem: async (name, value) => secureItems.set(name, value),
 };

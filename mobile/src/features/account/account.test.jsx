@@ -9,6 +9,7 @@ import {
   setOnline,
   typeText,
 } from '../../../../test/support/app';
+import { readDocuments } from '../../../../test/support/emulator-data';
 
 async function signInWithCode(code) {
   const services = await launchApp();
@@ -91,4 +92,14 @@ describe('settings', () => {
     await openRoute('Settings');
     expect(await screen.findByText('已绑定')).toBeOnTheScreen();
   });
+});
+
+test('deleting the account removes the Profile and returns to sign-in', async () => {
+  const user = await createUser();
+  await launchApp({ user });
+  await openRoute('DeleteAccount');
+  await press('注销账号');
+  await press('永久注销');
+  expect(await screen.findByRole('button', { name: '微信登录' })).toBeOnTheScreen();
+  expect(await readDocuments('Profile', ['ownerId', '==', user.id])).toEqual([]);
 });
