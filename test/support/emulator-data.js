@@ -27,7 +27,7 @@ export function readDocuments(collectionPath, ...filters) {
   return withDatabase(PROJECT_ID, async (db) => {
     const constraints = filters.map((filter) => firestore.where(...filter));
     const query = firestore.query(firestore.collection(db, collectionPath), ...constraints);
-    const snapshot = await firestore.getDocs(query);
+    const snapshot = await firestore.getDocsFromServer(query);
     return snapshot.docs.map((document) => ({ ...document.data(), id: document.id }));
   });
 }
