@@ -1,4 +1,6 @@
 import { UNFAIR_OFFER } from '../../../test/fixtures/offers/documents.js';
+import { assignAdviser, placeOrder } from '../../../test/support/advisers.js';
+import { grantAiConsent } from '../../../test/support/ai.js';
 
 export async function captureOfferCheck(driver, { server }) {
   await driver.signIn(await server.createUser({ profile: { cityCode: '110000' } }));
@@ -66,8 +68,36 @@ export async function captureCompanyTools(driver, { accounts }) {
   await driver.capture('partners-new');
 }
 
-export async function captureStaffFeed(driver, { accounts }) {
-  await driver.signIn(accounts.adviser);
+export async function captureOfferFailures(driver, { server }) {
+  const user = await grantAiConsent(await server.createUser({ profile: { cityCode: '310000' } }));
+  await server.llmClient.setBehavior(user.id, 'timeout');
+  await driver.signIn(user);
+  await driver.open('OfferCheck');
+  await driver.type('Offer 或合同原文', '月薪2200元，包吃住。');
+  await driver.press('开始检查');
+  await driver.waitForText('AI 响应超时');
+  await driver.capture('offers-result-timeout');
+  await driver.setOffline(true);
+  await driver.open('OfferCheck');
+  await driver.waitForText('需要联网');
+  await driver.capture('offers-form-offline');
+}
+
+export async function captureStaffScreens(driver, { server }) {
+  const adviser = await grantAiConsent(await server.createUser());
+  const client = await grantAiConsent(
+    await server.createUser({ profile: { displayName: '周宁', cityCode: '310000' } }),
+  );
+  await assignAdviser(adviser, { userId: client.id });
+  const orderId = await placeOrder(client, {
+    serviceId: 'personal-insurance',
+    answers: { request: '上海，按最低基数续缴社保' },
+  });
+  await driver.signIn(adviser);
+  await driver.open('Order', { orderId });
+  await driver.press('生成摘要');
+  await driver.waitForText('尚未提供的材料');
+  await driver.capture('subsidies-order-insights');
   await driver.open('StaffFeed');
   await driver.press('写资讯');
   await driver.press('发布给所有用户');

@@ -92,6 +92,11 @@ test('skips the minimum wage without a city', () => {
   expect(listCodes('月薪1000元', null)).not.toContain('below_minimum_wage');
 });
 
+test('bounds the quote of a text without punctuation', () => {
+  const [flag] = checkText(`工伤自负${'字'.repeat(8000)}`).flags;
+  expect(flag.quote).toHaveLength(600);
+});
+
 test('refuses text that is not a string', () => {
   expect(() => checkText(null)).toThrow('text must be a string, received null');
 });

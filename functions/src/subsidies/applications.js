@@ -8,7 +8,7 @@ import {
   SUBSIDY_SERVICE_ID,
 } from '@xincheng/domain';
 
-import { getMatchReference, refreshSubsidyMatches } from './matches.js';
+import { findMatchOrder, getMatchReference, refreshSubsidyMatches } from './matches.js';
 import { createServiceOrder } from '../orders/index.js';
 import { getProfileReference, requireCompanyAdmin } from '../platform/access.js';
 import { findRecord, getRecord, getTimestamp, getToday } from '../platform/documents.js';
@@ -35,8 +35,7 @@ function describeApplication(subsidy, { conditions }, language) {
 
 /** Returns the id of the match's order while that is under way, so that two admins share one. */
 async function findOpenOrderId(matchReference) {
-  const match = await findRecord(matchReference);
-  const order = match?.orderId && (await findRecord(db.doc(`ServiceOrder/${match.orderId}`)));
+  const order = await findMatchOrder(await findRecord(matchReference));
   return order && !['cancelled', 'done'].includes(order.status) ? order.id : null;
 }
 

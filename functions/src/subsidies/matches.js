@@ -12,6 +12,7 @@ import * as v from 'valibot';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { parseInput } from '../platform/callable.js';
 import {
+  findRecord,
   getRecord,
   getTimestamp,
   getToday,
@@ -63,7 +64,43 @@ function toMatchFields({ subsidy, state, conditions, ceilingFen }, sortIndex, fa
   };
 }
 
-/** Brings a company's SubsidyMatches up to date with its data. Each keeps its status. */
+/** Returns the ServiceOrder that an application for `match` created, or null. */
+export async function findMatchOrder(match, transaction) {
+  return match?.orderId ? findRecord(db.doc(`ServiceOrder/${match.orderId}`), transaction) : null;
+}
+
+/** A match keeps its status, unless its order has been cancelled. */
+async function getCurrentStatus(match, transaction) {
+  const order = match.status === 'applied' && (await findMatchOrder(match, transaction));
+  return order?.status === 'cancelled' ? 'new' : match.status;
+}
+
+/** Replaces a company's stored matches with `matches`. One that was applied for stays. */
+async function storeMatches(transaction, companyId, matches) {
+  const query = db.collection('SubsidyMatch').where('companyId', '==', companyId);
+  const storedMatches = await listRecords(query, transaction);
+  const statuses = await Promise.all(
+    storedMatches.map((match) => getCurrentStatus(match, transaction)),
+  );
+
+  storedMatches.forEach((stored, index) => {
+    const reference = getMatchReference(companyId, stored.subsidyId);
+    const match = matches.find(({ subsidyId }) => subsidyId === stored.subsidyId);
+    const fields = { ...match, status: statuses[index] };
+    if (!match && fields.status !== 'applied') {
+      transaction.delete(reference);
+    } else if (!isDeepStrictEqual(stored, { ...stored, ...fields })) {
+      transaction.update(reference, { ...fields, updatedAt: getTimestamp() });
+    }
+  });
+  for (const match of matches) {
+    if (storedMatches.some(({ subsidyId }) => subsidyId === match.subsidyId)) continue;
+    const document = stampDocument({ ...match, companyId, status: 'new' });
+    transaction.create(getMatchReference(companyId, match.subsidyId), document);
+  }
+}
+
+/** Brings a company's SubsidyMatches up to date with its data. */
 export async function refreshSubsidyMatches({ userId, input: { companyId } }) {
   const today = getToday();
   const company = await requireCompanyAdmin(userId, companyId);
@@ -77,24 +114,7 @@ export async function refreshSubsidyMatches({ userId, input: { companyId } }) {
     .filter(({ isRuledOut }) => !isRuledOut)
     .map((match, index) => toMatchFields(match, index, facts));
 
-  await db.runTransaction(async (transaction) => {
-    const query = db.collection('SubsidyMatch').where('companyId', '==', companyId);
-    const storedMatches = await listRecords(query, transaction);
-    for (const { subsidyId, status } of storedMatches) {
-      const isStale =
-        status !== 'applied' && !matches.some((match) => match.subsidyId === subsidyId);
-      if (isStale) transaction.delete(getMatchReference(companyId, subsidyId));
-    }
-    for (const fields of matches) {
-      const reference = getMatchReference(companyId, fields.subsidyId);
-      const stored = storedMatches.find(({ id }) => id === reference.id);
-      if (!stored) {
-        transaction.create(reference, stampDocument({ ...fields, companyId, status: 'new' }));
-      } else if (!isDeepStrictEqual(stored, { ...stored, ...fields })) {
-        transaction.update(reference, { ...fields, updatedAt: getTimestamp() });
-      }
-    }
-  });
+  await db.runTransaction((transaction) => storeMatches(transaction, companyId, matches));
   return { matchCount: matches.length };
 }
 

@@ -82,6 +82,13 @@ describe('company matches', () => {
     expect(await readMatch()).toMatchObject({ status: 'applied', orderId });
   });
 
+  test('offers a match again after its order is cancelled', async () => {
+    const { orderId } = await applyFor(admin, 'job-expansion-grant');
+    await admin.call('updateOrder', { orderId, action: 'cancel' });
+    await refreshMatches();
+    expect((await readMatch()).status).toBe('new');
+  });
+
   test('returns the open order for a second application', async () => {
     const firstResult = await applyFor(admin, 'job-expansion-grant');
     expect(await applyFor(admin, 'job-expansion-grant')).toEqual(firstResult);

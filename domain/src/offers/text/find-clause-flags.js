@@ -1,23 +1,23 @@
 import { CLAUSE_RULES } from './clause-rules/index.js';
-import { compilePhrases, listStatements } from './match.js';
+import { definePhrases, listStatements } from './match.js';
 import { createOfferFlag } from '../rules.js';
 
-const TRAINING_COST_PHRASES = compilePhrases(
+const TRAINING_COST_PHRASES = definePhrases(
   '培训(?:费用?|成本|经费)[^,\\d违]{0,6}NUMBER元',
   '(?:出资|花费|投入|支付|提供|价值)NUMBER元[^,违]{0,12}培训',
   '培训,?\\(?(?:费用|花费)[^,\\d违]{0,4}NUMBER元',
 );
-const PENALTY_PHRASES = compilePhrases(
+const PENALTY_PHRASES = definePhrases(
   '违约金[^,\\d]{0,6}NUMBER元',
   'NUMBER元的?(?:作为)?违约金',
   '(?:赔偿|赔付)(?:EMPLOYER)?NUMBER元',
 );
-const UNPRORATED_PENALTY_PHRASES = compilePhrases(
+const UNPRORATED_PENALTY_PHRASES = definePhrases(
   '培训费用?(?:总额)?的?(?:(?:[2-9]|1\\.\\d|\\d\\d)倍|(?:1[1-9]|[2-9]\\d)\\d%)|(?:[2-9]|\\d\\d)倍[^,]{0,4}培训费',
   '(?:全额|全部)(?:退还|返还|赔偿|支付|偿还)~培训费|(?:退还|返还|赔偿|偿还|支付)(?:全额|全部)的?培训费|培训费用?全额[退返赔]',
   '(?:无论|不论|不管)[^,]{0,12}(?:服务|履行|多久|多长|何时|年限)|不[按予因随][^,]{0,10}(?:递减|折算|分摊|减少)',
 );
-const MONTHLY_PAY_PHRASES = compilePhrases(
+const MONTHLY_PAY_PHRASES = definePhrases(
   '按月(?:发放|支付|结算|计发)|月结|[每次]月\\d{1,2}[日号]前?~(?:发|支付|结)|每月(?:发放|支付|结算)1次',
 );
 const SHORT_PAY_PERIOD = /0\.5个月|(?<!月)15[天日]|[周日]结|每2?周[^,]{0,4}(?:结|发|支付)|2次/;

@@ -1,9 +1,13 @@
 import { DAYS_PER_MONTH } from './normalize-dates.js';
 
 const DENIAL =
-  '不[得会应予再准需用必设搞因以向对收]|不能|不可|不允许|不存在|不实行|不采用|不执行|不要求|不强制|不限制|不涉及|不提倡|不属于|不视为|不作为|不安排|不约定|不承担|不构成|不是|[并而]非|不采取|不使用' +
+  '不[得会应予再准需用必设搞因以向对收]|不能|不可|不允许|不存在|不实行|不采用|不执行|不要求|不强制|不限制|不涉及|不提倡|不属于|不视为|不作为|不安排|不约定|不承担|不构成|不是|[并而]非' +
   '|[无毋][需须权]|禁止|严禁|杜绝|拒绝|没有|[绝决从]不|[请切]勿|反对|告别';
-const DENIED_PREFIX_PATTERN = new RegExp(`${DENIAL}|[不无免零0非未](任何|另行|额外|被)?$`);
+// Before a phrase, any negative denies it, except one that belongs to a condition or a comparison.
+const DENIED_PREFIX_PATTERN = new RegExp(
+  `${DENIAL}|[免零0非](任何|另行|额外|被)?$|` +
+    '不(?![满足论管分合达符少低超到同定休]|通过|胜任|转正)|无(?![论故]|固定|条件|理由)|未(?![满经获完达能按婚育来做干]|通过|到)',
+);
 const MAX_PREFIX_LENGTH = 50;
 
 const MACROS = {
@@ -20,18 +24,18 @@ const MACROS = {
 const MACRO_PATTERN = new RegExp(Object.keys(MACROS).join('|'), 'g');
 
 /**
- * Compiles the alternatives of a phrase. Besides the names in `MACROS`, `~` is a short gap inside
+ * Defines the alternatives of a phrase. Besides the names in `MACROS`, `~` is a short gap inside
  * a clause and `…` a longer gap across clauses. Neither crosses a denial, and both are bounded, so
- * matching is linear in the length of the text.
+ * matching is linear in the length of the text. The first use compiles them, not the app's launch.
  */
-export function compilePhrases(...sources) {
-  return sources.map(
-    (source) =>
-      new RegExp(
-        source.replace(MACRO_PATTERN, (name) => MACROS[name]),
-        'g',
-      ),
-  );
+export function definePhrases(...sources) {
+  const compileSource = (source) =>
+    new RegExp(
+      source.replace(MACRO_PATTERN, (name) => MACROS[name]),
+      'g',
+    );
+  let patterns;
+  return { getPatterns: () => (patterns ??= sources.map(compileSource)) };
 }
 
 function isDenied(text, index) {
@@ -43,6 +47,7 @@ function isDenied(text, index) {
 function listAssertions(text, phrases) {
   // `search` is much cheaper than `matchAll`, which copies its pattern, and most phrases are absent.
   return phrases
+    .getPatterns()
     .filter((phrase) => text.search(phrase) >= 0)
     .flatMap((phrase) => [...text.matchAll(phrase)])
     .filter((match) => !isDenied(text, match.index));
@@ -50,7 +55,7 @@ function listAssertions(text, phrases) {
 
 /** True when any of `phrases` occurs in `text`, denied or not. */
 function mentionsPhrase(text, phrases) {
-  return phrases.some((phrase) => text.search(phrase) >= 0);
+  return phrases.getPatterns().some((phrase) => text.search(phrase) >= 0);
 }
 
 /** Returns `{ quote, text, groups }` for each assertion of `phrases`, in the sentences' order. */
@@ -58,6 +63,13 @@ export function listStatements(sentences, phrases) {
   return sentences.flatMap((sentence) =>
     listAssertions(sentence.text, phrases).map(({ groups }) => ({ ...sentence, groups })),
   );
+}
+
+/** Returns the one of `terms` (each `{ value, quote }` or undefined) with the largest value. */
+export function findLargest(terms) {
+  return terms
+    .filter((term) => term?.value > 0)
+    .sort((first, second) => second.value - first.value)[0];
 }
 
 /** Converts the groups of a DURATION. Days round to a quarter month, so 60 days are 2 months. */
@@ -72,13 +84,13 @@ export function toDays({ count, unit }) {
   return ['天', '日'].includes(unit) ? Number(count) : toMonths({ count, unit }) * 30;
 }
 
-const RESTATEMENT_PHRASES = compilePhrases(
+const RESTATEMENT_PHRASES = definePhrases(
   '(?:乙方|劳动者)(?:拒绝|不与)[^,]{0,12}合同的|责令|诈骗|骗局|骗子|冒充|谨防|警惕|举报|(属于?|[系是为])违法|(约定|条款|承诺|协议|声明)[^,]{0,4}无效',
   '(?<![向给,]|未经|违反|遵守)EMPLOYER(如果?|若)?(未依法|未按|未及时|未足额|未与|未为|违法|违反|逾期|拖欠|克扣|强迫|强令|以暴力|自用工)[^,]{0,40}(的|,)',
   '(如果?|若|因)EMPLOYER(未|不|违)',
-  '的,EMPLOYEE(可以?|有权)[^,]{0,8}(解除|投诉|拒绝|仲裁)',
+  '的,EMPLOYEE(可以?|有权)[^,]{0,8}(解除|投诉|拒绝|仲裁|要求|请求)',
 );
-const PROTECTIVE_LEAD_IN_PHRASES = compilePhrases(
+const PROTECTIVE_LEAD_IN_PHRASES = definePhrases(
   'EMPLOYER[^,]{0,4}(不得|不会|禁止)',
   'EMPLOYEE(可以?|有权)',
   '无效',

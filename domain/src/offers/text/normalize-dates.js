@@ -5,7 +5,8 @@ export const DAYS_PER_MONTH = 30.5;
 const DATE = '(20\\d\\d)[-年./](\\d{1,2})(?:[-月./](\\d{1,2})[日号]?|月)';
 const END_DATE = '(?:(20\\d\\d)[-年./])?(\\d{1,2})(?:[-月./](\\d{1,2})[日号]?|月)';
 const YEARLESS_DATE = '()(\\d{1,2})月(\\d{1,2})[日号]';
-const RANGE_SEPARATOR = '(?:起|开始)?,?(?:[至到]|[-~]{1,2})';
+const RANGE_SEPARATOR =
+  '\\)?(?:起|开始)?(?:生效|执行|计算|算)?,?(?:有效期)?(?:截?[至到]|于|[-~]{1,2})\\(?';
 const RANGE_PATTERNS = [DATE, YEARLESS_DATE].map(
   (start) => new RegExp(`${start}${RANGE_SEPARATOR}${END_DATE}`, 'g'),
 );

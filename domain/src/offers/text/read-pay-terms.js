@@ -1,9 +1,9 @@
-import { compilePhrases, listStatements } from './match.js';
+import { definePhrases, listStatements } from './match.js';
 import { sumBy } from '../../core/money.js';
 
 const AMOUNT_PATTERN =
   /(?<![\d.a-z-]|\d:)(\d{1,7}(?:\.\d{1,2})?)(?:元?[-~至到]\d{1,7})?(?![\d.:%个年天日号人名次倍薪分周岁]|月(?!薪)|小时)(元?)/g;
-const PHASE_PATTERN = /(试用期?(?:满|后|结束|通过|合格|考核)|通过试用|转正|正式)|试用/g;
+const PHASE_PATTERN = /(试用期?(?:满|后|结束|通过|合格|考核)|通过试用|转正|正式|,[之此以]后)|试用/g;
 // In 试用期3个月，月薪9000元 the wage may be the regular one.
 const PROBATION_LENGTH_PATTERN = /^试用[^,\d]{0,6}[\d.]{1,4}个?月\)?,(?!期间)/;
 const MAX_LABEL_LENGTH = 24;
@@ -16,24 +16,27 @@ const KIND_PATTERN = new RegExp(
     '(?<component>(?:绩效|岗位|职务|技能|工龄|浮动|考核)(?:工资|奖金?|津贴|薪[资酬]?|补贴)|绩效|提成|全勤奖?)',
     '(?<other>最低工资(?:标准)?|(?:病假|待岗|年终|平均)工资|补贴|津贴|补助|[餐房车饭话]补|奖|费|[押约偿证积]金|罚|扣|基数|补偿|赔|社保|福利|报销|股|电话|编号|满|业绩|销售额|预支|(?<!不)[少减]|(?:涨|增加|上调|提高)(?![至到为]))',
     '(?<annual>年薪|年度?总?(?:收入|薪酬|工资|包))',
-    '(?<total>[月时日]薪|工资|薪[资酬水金]|报酬|待遇|收入|税前|税后|到手)',
+    '(?<total>[月时日]薪[资酬水金]?|工资|薪[资酬水金]|报酬|待遇|收入|税前|税后|到手)',
   ].join('|'),
   'g',
 );
 
 const BARE_LABEL_PATTERN =
-  /^(?:试用期?[间内满]?|转正|正式|之?后|期间|[为是:(则按]|调整|发放|支付|执行|标准|每个?月|每小时){1,7}$/;
+  /^(?:试用期?[间内满]?|转正|正式|之?后|期间|[为是:(则按]|调整|发放?|只|仅|支付|执行|标准|[每1]个?月|每小时){1,7}$/;
+// What may stand between a word for the wage and its amount. 工资中扣留500元 is no wage.
+const WAGE_LINK_PATTERN =
+  /^(?:[为是按共计约定均即将会的在达有月:()=]|人民币|标准|合计|总额|金额|数额|[待薪]遇|水平|固定|暂|税[前后]|含税|每个?[月天日年]|每小时|计?发放?|支付|调整|[至到]|不[低少]于|试用期?[间内满]?|转正|正式|之?后|期间|正常工作时间|范围|区间){0,10}$/;
 const WORK_DAYS_PER_MONTH = 21.75;
 
-const REDUCTION_PHRASES = compilePhrases('试用(?!期?(?:满|后))~(?:少发?|减少?|低|下调)NUMBER元');
-const PERCENT_PHRASES = compilePhrases(
+const REDUCTION_PHRASES = definePhrases('试用(?!期?(?:满|后))~(?:少发?|减少?|低|下调)NUMBER元');
+const PERCENT_PHRASES = definePhrases(
   '(?:为|按照?)(?:转正|正式)[^,%\\d]{0,8}的NUMBER%',
   '试用(?!期?(?:满|后|结束))[^%]{0,36}?(?<cut>下浮|下调|减少|降低|扣除?|少发?|(?<!不|不得)低)?NUMBER%',
 );
-const UNPAID_PROBATION_PHRASES = compilePhrases(
+const UNPAID_PROBATION_PHRASES = definePhrases(
   '试[用工岗]期?[间内]?(?:\\d{1,2}个?[天月周])?,?(?:无薪|[无没]有?(?:工资|薪|报酬)|不(?:发放?|支付|计发?)(?:工资|薪|报酬))|无薪试[用工岗]',
 );
-const HALF_PAY_PHRASES = compilePhrases('试用(?!期?(?:满|后))~(?:工资|薪)~(?:减半|一半)');
+const HALF_PAY_PHRASES = definePhrases('试用(?!期?(?:满|后))~(?:工资|薪)~(?:减半|一半)');
 const OTHER_PERCENT_TOPIC = /公积金|绩效|提成|奖金|加班|补偿|社保|完成率|合格率|指标|出勤|业绩/;
 
 function readPeriod(label, suffix) {
@@ -48,8 +51,12 @@ function readKind(label, suffix, hasWageTopic) {
   const lastWord = [...label.matchAll(KIND_PATTERN)].at(-1);
   const [nextWord] = suffix.replace(/^(?:\/月)?的?/, '').matchAll(KIND_PATTERN);
   const word = lastWord ?? (nextWord?.index === 0 ? nextWord : null);
-  if (word) return Object.keys(word.groups).find((kind) => word.groups[kind]);
-  const isAboutWage = hasWageTopic || /试用|转正|每小时/.test(label);
+  if (word) {
+    const kind = Object.keys(word.groups).find((name) => word.groups[name]);
+    const link = lastWord ? label.slice(word.index + word[0].length) : '';
+    return ['total', 'base'].includes(kind) && !WAGE_LINK_PATTERN.test(link) ? 'other' : kind;
+  }
+  const isAboutWage = hasWageTopic || /试用|转正|每小时|1个月/.test(label);
   return isAboutWage && BARE_LABEL_PATTERN.test(label) ? 'total' : 'other';
 }
 
@@ -132,7 +139,10 @@ function findStatedPercent(sentences) {
   if (half) return { value: 50, quote: half.quote };
   const statement = listStatements(sentences, PERCENT_PHRASES).find(({ text, groups }) => {
     const clause = text.split(',').find((part) => part.includes(`${groups.value}%`));
-    return !OTHER_PERCENT_TOPIC.test(clause) && /工资|薪|报酬|待遇|发|打|按/.test(clause);
+    return (
+      !OTHER_PERCENT_TOPIC.test(clause) &&
+      /工资|薪|报酬|待遇|发|打|按|试用期?[间内]?:?\d\d%/.test(clause)
+    );
   });
   if (!statement) return undefined;
   const { cut, value } = statement.groups;

@@ -5,7 +5,9 @@ const LIST_MARKER_PATTERN =
   /^\s*(?:第[\d一二三四五六七八九十]{1,4}[条章]|[(（][\d一二三四五六七八九十]{1,3}[)）]|[一二三四五六七八九十]{1,3}[、.．]|\d{1,2}(?:\.\d{1,2}){1,2}(?=\s)|\d{1,2}[、)）]|\d{1,2}[.．](?!\d)|[-*•·●■◆#>①-⑳]{1,4})\s*/;
 const FIELD_LABEL_PATTERN = /^[^，,。]{1,10}[:：]/;
 const CELL_SEPARATOR_PATTERN = /[|｜\t]| {2,40}|\u3000/;
-const SENTENCE_PATTERN = /[^。；;！!]+[。；;！!]?/g;
+// The limit bounds each quote, and the work of a rule that rereads its sentence for every match.
+const MAX_SENTENCE_LENGTH = 600;
+const SENTENCE_PATTERN = new RegExp(`[^。；;！!]{1,${MAX_SENTENCE_LENGTH}}[。；;！!]?`, 'g');
 const LEAD_IN_PATTERN = /^.{0,60}(下列|以下|如下|之一)[^:]{0,40}:/;
 const SECTION_PATTERN = /^(第.{1,4}[条章]|[一二三四五六七八九十]{1,3}、)/;
 const HEADING_PATTERN = /^[^\d,:]{2,10}:?$/;
@@ -52,7 +54,7 @@ function splitSegments(paragraphs) {
   let headers = [];
   return paragraphs.flatMap((paragraph) => {
     const cells = splitCells(paragraph);
-    if (cells.length === headers.length) {
+    if (cells.length === headers.length && paragraph.length <= MAX_SENTENCE_LENGTH) {
       const rowLabel = /\d/.test(cells[0]) ? '' : cells[0];
       return cells.map((cell, index) => ({
         quote: paragraph,

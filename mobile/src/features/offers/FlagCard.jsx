@@ -16,6 +16,8 @@ import { CitationList } from '../legal';
 import { RISK_STYLES } from '../partners';
 
 const SHOWN_CITATION_COUNT = 2;
+// A line break between Latin words stays, since it is their only separator.
+const WRAPPED_LINE_PATTERN = /\n(?![a-z])/gi;
 
 /** Returns the figures that the rule compared as a sentence, or null when it compared none. */
 function useFlagFigures({ code, details }) {
@@ -69,7 +71,7 @@ export function FlagCard({ flag }) {
     >
       <View style={[styles.quote, { borderLeftColor: colors[hue] }]}>
         <AppText variant="small" tone="secondary" selectable>
-          {quote.replaceAll('\n', '')}
+          {quote.replace(WRAPPED_LINE_PATTERN, '')}
         </AppText>
       </View>
       {figures && (

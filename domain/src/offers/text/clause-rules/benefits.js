@@ -1,4 +1,4 @@
-import { compilePhrases } from '../match.js';
+import { definePhrases } from '../match.js';
 import {
   AFTER_PROBATION,
   AFTER_SERVICE,
@@ -7,9 +7,10 @@ import {
   refuse,
 } from './vocabulary.js';
 
-const INSURANCE = '(?:社保|社会保险|[五三六5]险|养老保险)';
+const INSURANCE = '(?:社保|社会保险|[五三六5]险|养老保险|(?<=[上交买])保险)';
 const FUND = '(?<!补充|补充住房)公积金';
-const ENROLL = '(?:缴纳?|缴存|交纳?|购买|买|办理|参加|参保|上|提供|享[受有]|承担|开设|设立?|包)';
+const ENROLL =
+  '(?:缴纳?|缴存|交纳?|购买|买|办理|参加|参保|上|提供|享[受有]|承担|开设|设立?|负责|包)';
 const NONE = '(?:无|没有|暂无|放弃|未开设|未设立?)';
 const NOT_AT_START = '(?:(?!入职[即当时]|补充|商业)[^,\\d])';
 const CASH = '(?:折现|折算|折成|折合|现金|随工资发|计入工资|补[贴助]的?(?:形式|方式))';
@@ -26,7 +27,8 @@ function listDelayPhrases(benefit) {
 }
 
 /** A refusal that covers only the probation is a delay, not a waiver. */
-const isOnlyInProbation = (text) => /试用期/.test(text) && !/放弃|转正后也|均不/.test(text);
+const isOnlyInProbation = (text) =>
+  /试用期|[前头]\d个月/.test(text) && !/放弃|转正后也|均不/.test(text);
 
 function getMinLeaveDays(text) {
   const serviceYears = Number(
@@ -40,10 +42,10 @@ function getMinLeaveDays(text) {
 export const BENEFIT_RULES = [
   {
     code: 'social_insurance_delayed',
-    phrases: compilePhrases(
-      `试用期?[^,]{0,8}?,?(?:EMPLOYER)?暂?(?:(?:${refuse(ENROLL)}|无|没有|不含)[^,]{0,6}${INSURANCE}|${refuse('参保')})`,
+    phrases: definePhrases(
+      `(?:试用期?|[前头][2-9]个月)[^,]{0,8}?,?(?:EMPLOYER)?暂?(?:(?:${refuse(ENROLL)}|无|没有|不含)[^,]{0,6}${INSURANCE}|${refuse('参保')})`,
       `${INSURANCE}[^,]{0,4}试用期[内间]?暂?${refuse(ENROLL)}`,
-      `${AFTER_PROBATION}(?:即|可|才|方|再){0,2}${INSURANCE}`,
+      `${AFTER_PROBATION}(?:即|可|才|方|再){0,2}${INSURANCE}|${INSURANCE}(?:一金)?[:(]${AFTER_PROBATION}`,
       ...listDelayPhrases(`(?:${INSURANCE}|参保)`),
       `(?:${AFTER_PROBATION}|${AFTER_SERVICE})${NOT_AT_START}{0,8}参保`,
     ),
@@ -54,21 +56,21 @@ export const BENEFIT_RULES = [
   },
   {
     code: 'social_insurance_waived',
-    phrases: compilePhrases(
-      `(?:放弃|${refuse(ENROLL)})[^,]{0,10}${INSURANCE}|${NONE}${INSURANCE}(?!记录|转移|欠)|(?:放弃|${refuse('')})参保`,
-      `${INSURANCE}~,?[^,不]{0,4}(?:${CASH}|${SELF_PAID})`,
+    phrases: definePhrases(
+      `(?:放弃|${refuse(ENROLL)})[^,]{0,10}${INSURANCE}|(?:${NONE}|(?:岗位|职位|待遇|福利)不含)${INSURANCE}(?!记录|转移|欠)|(?:放弃|${refuse('')})参保`,
+      `${INSURANCE}~,?[^,不无]{0,4}(?:${CASH}|${SELF_PAID})`,
       `${INSURANCE}[^,]{0,8}(?::${NONE}|${refuse('[缴交买]')}|全部由EMPLOYEE|由EMPLOYEE全额)`,
       `(?:代替|替代|抵作?|取代|换取)~${INSURANCE}|${SELF_PAID}~${INSURANCE}`,
       `(?:工资|薪[资酬]?)中?已(?:包含|含)~${INSURANCE}(?:补贴|补助)`,
       ...inEitherOrder(`${INSURANCE}补[贴助]`, SELF_PAID),
     ),
     exception:
-      /个人(?:应|需)?(?:缴纳?|承担|负担)?的?部分|非全日制|退休返聘|离职后|入职前|工伤保险[^,]{0,12}不缴/,
+      /个人(?:应|需)?(?:缴纳?|承担|负担)?的?部分|非全日制|退休返聘|离职后|入职前|实习|工伤保险[^,]{0,12}不缴/,
     isViolation: (_, { text }) => !isOnlyInProbation(text),
   },
   {
     code: 'housing_fund_missing',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `(?:${NONE}|${refuse(ENROLL)})(?:[^,补]{0,6}[和及与、或])?${ENROLL}?(?:住房)?公积金`,
       `(?:${NONE}|${refuse(ENROLL)})${ENROLL}?[五5]险[一1]金|(?:[五5]险|社保)(?:[无没]有?|不含)一?金`,
       `${FUND}(?::${NONE}|[^,]{0,3}${refuse(ENROLL)}|~(?:${CASH}|${SELF_PAID}))`,
@@ -81,7 +83,7 @@ export const BENEFIT_RULES = [
   },
   {
     code: 'housing_fund_missing',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `${FUND}[^%补险]{0,24}?NUMBER%`,
       `NUMBER%的?(?:比例)?[^,%]{0,4}?(?:缴纳|缴存)(?:住房)?公积金`,
     ),
@@ -89,10 +91,11 @@ export const BENEFIT_RULES = [
   },
   {
     code: 'annual_leave_short',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `${LEAVE}[^,\\d]{0,8}NUMBER个?(?:天|工作日|日)`,
       `NUMBER个?(?:天|工作日)的?${LEAVE}`,
       `(?:${NONE}|${refuse('(?:享[受有]|设|提供|安排)')})${LEAVE}|${LEAVE}:${NONE}`,
+      `满(?:[2-9]|1\\d)年后?,?[才方][^,]{0,4}${LEAVE}`,
     ),
     exception: /额外|福利年假|另[有享]|折算|不满1年|提前|增加/,
     isViolation: (groups, { text }) => !groups?.value || groups.value < getMinLeaveDays(text),

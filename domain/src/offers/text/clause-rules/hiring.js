@@ -1,4 +1,4 @@
-import { compilePhrases } from '../match.js';
+import { definePhrases } from '../match.js';
 import {
   AFTER_PROBATION,
   AFTER_SERVICE,
@@ -26,7 +26,7 @@ const AT_WILL =
 export const HIRING_RULES = [
   {
     code: 'probation_repeated',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       '(?:重新|再次|另行|再度|[2二][次轮]|再|重复|新的|新一轮)(?:约定|计算|设定|设置|设立|进入|开始|安排|设|执行|经[过历]|进行|起算|接受|有)?(?:为期)?(?:\\d{1,2}个月的?|1次)?试用',
       '试用期?~(?:重新(?:计算|起算|开始|约定)|再延长)',
       '(?:续签|续订|续约|续聘|调岗|转岗|换岗|晋升|调整岗位|岗位(?:调整|变动)|(?:重新|再次)入职)…(?:仍|还|也|均|都|需|须|另)(?:(?![无没不免])[^,]){0,10}试用',
@@ -36,8 +36,8 @@ export const HIRING_RULES = [
   },
   {
     code: 'probation_outside_term',
-    phrases: compilePhrases(
-      '试用期[^,]{0,10}?,?(?:该期间|此期间)?(?:不|未)(?:计入|包含|包括|算|含|计算|纳入|在|属于|计)[^,]{0,8}(?:合同|聘用|聘期)',
+    phrases: definePhrases(
+      '试用期[^,]{0,10}?,?(?:该期间|此期间)?(?:不|未)(?:计入|包含|包括|算|含|计算|纳入|在|属于|作为|计)[^,]{0,8}(?:合同|聘用|聘期)',
       '合同[^,]{0,14}?,?\\(?不(?:含|包含|包括|计)[^,]{0,6}试用期',
       '试用期?(?:劳动)?(?:合同|协议)(?!期限?内)|试用期~合同期限?[之以]外|试用期(?:另[计算]|单独(?:计算|签))',
       ...inEitherOrder(AFTER_PROBATION, '合同期限?(?:才|再|方|正式|另行){0,2}(?:起算|开始)'),
@@ -48,7 +48,7 @@ export const HIRING_RULES = [
   },
   {
     code: 'probation_dismissal_at_will',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `试用(?!期满|期后)(?:(?!EMPLOYEE(?:也|亦|均)?(?:可|有权)).){0,24}?${AT_WILL}[^,]{0,12}?,?~${DISMISS}`,
       `试用.{0,16}?EMPLOYER…${DISMISS}.{0,16}(?:无[需须]|不需要?|不必|不用|不作?)(?:说明|给出|提供|告知|任何){1,2}(?:理由|原因|解释)`,
       `EMPLOYER~${AT_WILL}~试用期~${DISMISS}|EMPLOYER~${AT_WILL}~${DISMISS}~试用期`,
@@ -58,23 +58,24 @@ export const HIRING_RULES = [
   },
   {
     code: 'no_written_contract',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `${AFTER_PROBATION}${NOT_AT_START}{0,12}?,?${NOT_AT_START}{0,14}?${SIGN}${CONTRACT}`,
       `${AFTER_SERVICE}${NOT_AT_START}{0,12}?${SIGN}${CONTRACT}`,
       `(?:入职|到岗|用工|报到)(?:后|之日起)?的?DURATION[之以]?内[^,续]{0,10}${SIGN}${CONTRACT}`,
+      `${AFTER_SERVICE}[^,\\d续]{0,8}合同的?${SIGN}`,
       `合同[^,\\d]{0,8}?(?:${AFTER_PROBATION}|${AFTER_SERVICE})[^,续]{0,6}${SIGN}`,
       `合同[^,\\d]{0,6}?入职后?DURATION[之以]?内[^,续]{0,4}${SIGN}`,
       `${refuse(SIGN)}(?:任何|书面|正式|纸质|劳动|的){0,4}合同|合同[^,]{0,4}暂?不签`,
       '口头(?:约定|协议)(?:为准|即可)|[仅只][作做有]?口头|[无没]有?(?:书面|劳动){1,2}合同',
     ),
     exception:
-      /非全日制|小时工|视为(?:自动)?放弃|(?:拒绝?|逾期)不?签|2倍|有权不|(?:如|若|否则)[^合]{0,30}不[与予]/,
+      /非全日制|小时工|视为(?:自动)?放弃|(?:拒绝?|逾期)不?签|2倍|有权不|(?:后|转正|续)[^,]{0,6}(?:不再|无需|不用)(?:另行|重新)|(?:如|若|否则)[^合]{0,30}不[与予]/,
     isViolation: isPastFirstMonth,
   },
   {
     code: 'deposit_required',
-    phrases: compilePhrases(
-      `(?:缴纳?|交纳?|支付|收取?|扣除?|扣留|预[付存]|暂扣|自付|承担|准备|携带|转账|作为|充当)~${CHARGE}`,
+    phrases: definePhrases(
+      `(?:缴纳?|交纳?|支付|收取?|扣除?|扣留|预[付存留]|垫付|暂扣|自付|承担|准备|携带|转账|作为|充当)~${CHARGE}`,
       `${CHARGE}(?:人民币|[为共计是:(]){0,3}\\d{2,6}(?:元|$|,)|\\d元的?[^,]{0,4}${DEPOSIT}`,
       `${CHARGE}~,?~(?:从~工资~扣|[退返]还|由EMPLOYEE(?:自行)?(?:承担|支付|缴)|自理|[转汇交][至入到])`,
       '[押压](?:\\d(?:\\.5)?个月|\\d{1,2}天|首月|第1个月)的?(?:工资|薪)|提供~(?:担保|保证人)|自费购买~(?:工装|工服|制服|产品|设备)',
@@ -86,7 +87,7 @@ export const HIRING_RULES = [
   },
   {
     code: 'documents_withheld',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `${DOCUMENT}(?!.{0,16}(?:复印|扫描)件[^原]{0,20}$)…(?:(?:统一|代为|集中)(?:保管|管理|存放)|代管|扣[押留]|暂扣|[抵质]押|[押压留放]在${HOLDER}|${HOLDER}(?:统一|负责|代为?)?(?:保管|保存|留存|收存|存放)|(?:离职|期满|转正)[^,]{0,4}(?:[归退返发]还|[领取]回))`,
       `(?:扣[押留]|暂扣|收[缴走]|上[交缴]|保管|代管|[押压]|留存|收存)~${DOCUMENT}(?!书?[的及和]?(?:复印|扫描|照片|号|信息))`,
     ),

@@ -1,4 +1,4 @@
-import { compilePhrases } from '../match.js';
+import { definePhrases } from '../match.js';
 import { refuse } from './vocabulary.js';
 
 const OVERTIME_PAY = '加班(?:费|工资|报酬|补贴|薪[资酬])';
@@ -21,7 +21,7 @@ function getMinOvertimePercent(day) {
 export const WORK_RULES = [
   {
     code: 'overtime_excessive',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       '(?<period>[天日月周晚])均?[^,\\d]{0,8}(?:加班|延长)[^,\\d]{0,10}(?:\\d{1,2}[-至到\\x7e])?NUMBER小时',
       '(?:加班|延长)[^,\\d]{0,8}每个?(?<period>[天日月周])[^,\\d]{0,8}NUMBER小时',
       '加班.{0,20},每(?<period>月)[^,\\d工]{0,8}NUMBER小时',
@@ -33,7 +33,7 @@ export const WORK_RULES = [
   },
   {
     code: 'no_rest_day',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       '(?<!午|中午)无休(?![息假])|(?:无|没有|不设|不安排|取消)(?:每周|任何|周末)?休息(?:日(?!加班)|$|,)|(?:每周|周末|全月|整月)均?不休',
       '(?:每?月|每个月)(?:仅|只|可|能|有|固定|安排|轮|公|排){0,3}休息?假?NUMBER[天日]',
       '每个?月(?:仅|只|有){0,2}NUMBER[天日个]的?休息',
@@ -45,11 +45,11 @@ export const WORK_RULES = [
   },
   {
     code: 'overtime_unpaid',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `(?:无|没有|放弃|${refuse(PAY)}|不得[^,]{0,5}(?:主张|要求|索要))(?:任何|额外的?|支付|主张|索要){0,2}${OVERTIME_PAY}`,
       `${OVERTIME_PAY}(?::无|[^,]{0,4}${refuse(PAY)}|均?已?经?(?:包含|包括|含|计入)[在于]?~(?:工资|薪))`,
       `(?:工资|薪[资酬]?|报酬)[^,]{0,14}?,?(?:已经?(?:包含|包括|含|涵盖)|(?:包含|包括|含)(?:全部|所有|一切))[^,]{0,8}${OVERTIME_PAY}(?!\\d)`,
-      `(?:无偿|义务|无薪|免费)加班|加班[^,]{0,10}?,?(?:EMPLOYER)?(?:一律|均)?(?:无薪|无偿|不计[薪酬]|[无没]有?(?:额外)?(?:工资|报酬|补偿|补贴)|${refuse(`${PAY}?(?:任何)?(?:报酬|工资|费用|薪|补偿)`)})`,
+      `(?:无偿|义务|无薪|免费)加班|加班[^,]{0,10}?,?(?:EMPLOYER)?(?:一律|均)?(?:无薪|无偿|不计[薪酬]|[无没]有?(?:额外)?(?:工资|报酬|补偿|补贴)|${refuse(`${PAY}?(?:任何|额外){0,2}(?:报酬|工资|费用|薪|补偿)`)})`,
       '加班~(?:按|照)(?:正常|平时|平日|原|基本)(?:工资|时薪|日薪)(?:标准)?(?:计|发|支付|结算)',
       '(?:节假日|工作日|平时|所有)加班[^,]{0,4}(?:一律|只|仅|均)[^,]{0,4}[调补]休|加班(?:一律|只|仅)[^,]{0,4}[调补]休',
     ),
@@ -58,7 +58,7 @@ export const WORK_RULES = [
   },
   {
     code: 'overtime_unpaid',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `(?<day>${HOLIDAY}|${REST_DAY}|工作日|平时|平日|延长|延时|加班)(?:(?!${HOLIDAY}|${REST_DAY}|奖)[^%倍]){0,32}?NUMBER(?<unit>%|倍)`,
     ),
     exception: /分别|基数|额外|另/,
@@ -70,12 +70,12 @@ export const WORK_RULES = [
   },
   {
     code: 'pay_irregular',
-    phrases: compilePhrases(
+    phrases: definePhrases(
       `${WAGE}[^,奖绩提]{0,8}?${LONG_PERIOD}[^,奖绩提调]{0,5}(?:发放?|支付|结算?|结清)`,
-      `${LONG_PERIOD}(?:统一|1次性)?(?:发放?|支付|结算?)(?:1次)?(?:工资|薪|报酬)|[季年]结(?!束|算)`,
+      `${LONG_PERIOD}(?:统一|1次性)?(?:发放?|支付|结算?)(?:1次)?EMPLOYEE?的?(?:工资|薪|报酬)|[季年]结(?!束|算)`,
       `(?:发薪|(?:工资|薪[资酬])(?:发放|支付|结算))(?:周期|频率|方式)[为是:]{1,2}${LONG_PERIOD}`,
       `${WAGE}~[以用]~${GOODS}~(?:发放|支付|抵|代替|形式)`,
-      `${GOODS}~(?:抵|代替|替代)~(?:工资|薪)|只发~生活费`,
+      `${GOODS}~(?:抵|代替|替代)~(?:工资|薪)|只发~生活费|生活费…${LONG_PERIOD}~(?:发|结|支付)`,
     ),
     exception: /(?:绩效|奖金|提成|年终奖|13薪)[^,]{0,10}(?:季|年)/,
   },
