@@ -16,7 +16,7 @@ export async function captureLegalAssistant(driver, { server }) {
 
   await driver.press('被辞退');
   await driver.press('同意并继续');
-  await driver.waitForText('AI 生成');
+  await driver.waitForText('复制');
   await driver.capture('legal-answer');
   await driver.press('《劳动合同法》第八十七条');
   await driver.waitForText('白话摘要');

@@ -93,6 +93,10 @@ describe('wage claim', () => {
     );
   });
 
+  test('names a statute once for two of its articles', () => {
+    expect(renderBody('wage_claim')).toContain('《劳动法》第四十四条、第五十条');
+  });
+
   test('refuses a period that ends before it starts', () => {
     expect(listErrors('wage_claim', { periodEnd: '2026-09-30' })).toEqual([
       ['periodEnd', 'validation.documentBeforePeriod'],

@@ -50,6 +50,17 @@ export function citeArticle(statuteSlug, articleNumber) {
   return formatCitation({ statuteSlug, articleNumber }, 'zh');
 }
 
+/** Cites `[statuteSlug, articleNumber]` pairs, naming a statute once for a run of its articles. */
+export function citeArticles(articles) {
+  return articles
+    .map(([statuteSlug, articleNumber], index) =>
+      statuteSlug === articles[index - 1]?.[0]
+        ? `第${formatArticleNumeral(articleNumber)}条`
+        : citeArticle(statuteSlug, articleNumber),
+    )
+    .join('、');
+}
+
 const PLAIN_NUMERALS = '零一二三四五六七八九十百千';
 const CAPITAL_NUMERALS = '零壹贰叁肆伍陆柒捌玖拾佰仟';
 const GROUP_UNITS = [

@@ -7,7 +7,8 @@ import { runAiTask } from '../ai/index.js';
 
 const ARTICLE_COUNT = 6;
 const FOLLOW_UP_ARTICLE_COUNT = 3;
-const FALLBACK_CITATION_COUNT = 5;
+const LEADING_ARTICLE_COUNT = 3;
+const FALLBACK_CITATION_COUNT = 4;
 const MAX_ANSWER_LENGTH = 4000;
 
 const LEGAL_TASK = {
@@ -34,7 +35,12 @@ async function retrieveEntries(question, history) {
   const followUpArticles = previousQuestion
     ? searchStatutes(`${previousQuestion}\n${question}`, FOLLOW_UP_ARTICLE_COUNT)
     : [];
-  const citations = [...articles, ...followUpArticles, ...searchGuidingCases(question)];
+  const citations = [
+    ...articles.slice(0, LEADING_ARTICLE_COUNT),
+    ...searchGuidingCases(question),
+    ...articles.slice(LEADING_ARTICLE_COUNT),
+    ...followUpArticles,
+  ];
   return [...new Set(citations.map(findLibraryEntry))];
 }
 

@@ -87,6 +87,19 @@ describe('when the model fails', () => {
     expect(await readMessages()).toMatchObject([{ text: QUESTION }, { status: 'timeout' }]);
   });
 
+  test('a matching guiding case shows among the articles', async () => {
+    await server.llmClient.setBehavior(user.id, 'timeout');
+    const response = await askQuestion({ question: '绩效垫底被末位淘汰' });
+    expect(listCitedIds(response)).toContain('guiding-cases:18');
+  });
+
+  test('a refused question is left out of the history of the next one', async () => {
+    await server.llmClient.setBehavior(user.id, 'refuse');
+    await askQuestion();
+    await askQuestion({ question: '加班费怎么算' });
+    expect(server.llmClient.getLastRequest(user.id).input.history).toEqual([]);
+  });
+
   test('a retry replaces the reply in its position', async () => {
     await server.llmClient.setBehavior(user.id, 'timeout');
     await askQuestion({ questionId: 'first' });

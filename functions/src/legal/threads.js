@@ -21,7 +21,12 @@ async function findOwnThread(userId, reference, transaction) {
 async function listHistory({ cipher, messages, askedAt }) {
   const query = messages.where('createdAt', '<', askedAt).orderBy('createdAt', 'desc');
   const records = await listRecords(query.limit(HISTORY_MESSAGE_COUNT));
+  // Sending a refused question again would get the next one refused too.
+  const refusedIds = records
+    .filter(({ status }) => status === 'refused')
+    .map(({ questionId }) => questionId);
   return records
+    .filter(({ id }) => !refusedIds.includes(id))
     .map((record) => cipher.decryptRecord(messages.doc(record.id).path, record))
     .filter(({ text }) => text !== '')
     .map(({ role, text }) => ({ role, text }))

@@ -1,6 +1,6 @@
 import {
   BLANK,
-  citeArticle,
+  citeArticles,
   formatAmountText,
   formatChineseDay,
   splitParagraphs,
@@ -79,9 +79,7 @@ function draftBlocks(fields) {
       `申请人于${formatChineseDay(fields.hireDate)}入职被申请人处，担任${fields.position}，月工资${formatAmountText(fields.monthlyWageFen)}。${status}`,
     ),
     ...splitParagraphs(fields.facts).map(toParagraph),
-    toParagraph(
-      `为维护自身合法权益，申请人依据${articles.map((article) => citeArticle(...article)).join('、')}提出申请，请依法裁决。`,
-    ),
+    toParagraph(`为维护自身合法权益，申请人依据${citeArticles(articles)}提出申请，请依法裁决。`),
     toHeading('证据及来源'),
     ...toNumberedParagraphs(splitParagraphs(fields.evidence)),
     toParagraph('此致'),
@@ -127,6 +125,7 @@ export const arbitrationApplication = {
     filing: [defineTextField('district'), SIGN_DATE_FIELD],
   },
   constraints: [
+    requireDayOrder('birthDate', 'hireDate', 'validation.documentBeforeBirth'),
     requireDayOrder('hireDate', 'leaveDate', 'validation.documentBeforeHire'),
     requireDayOrder('hireDate', 'signDate', 'validation.documentBeforeHire'),
     {

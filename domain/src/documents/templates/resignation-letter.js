@@ -47,7 +47,7 @@ function draftBlocks({ employeeName, employerName, position, hireDate, ground, s
     toParagraph('本人将配合办理工作交接，并请贵单位办理以下事项：'),
     ...toNumberedParagraphs([
       `依据${citeArticle('wage-payment-provisions', 9)}，在劳动合同解除时一次结清本人的全部工资。`,
-      fault && `依据${citeArticle(LAW, 46)}、${citeArticle(LAW, 47)}，向本人支付经济补偿。`,
+      fault && `依据${citeArticle(LAW, 46)}、第四十七条，向本人支付经济补偿。`,
       ground === 'uninsured' && '为本人补缴在职期间欠缴的社会保险费。',
       `依据${citeArticle(LAW, 50)}，出具解除劳动合同的证明，并在15日内办妥档案及社会保险关系的转移。`,
     ]),

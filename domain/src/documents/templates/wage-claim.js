@@ -1,6 +1,7 @@
 import {
   BLANK,
   citeArticle,
+  citeArticles,
   formatAmountText,
   formatChineseDay,
   formatFormalAmount,
@@ -27,11 +28,7 @@ function draftBlocks(fields) {
   const debt = unpaidOvertimeFen
     ? `工资${formatAmountText(unpaidWagesFen)}、加班费${formatAmountText(unpaidOvertimeFen)}，合计${formatFormalAmount(unpaidWagesFen + unpaidOvertimeFen)}`
     : `工资${formatFormalAmount(unpaidWagesFen)}`;
-  const articles = [
-    citeArticle(LAW, 30),
-    unpaidOvertimeFen && citeArticle('labor-law', 44),
-    citeArticle('labor-law', 50),
-  ];
+  const articles = [[LAW, 30], unpaidOvertimeFen && ['labor-law', 44], ['labor-law', 50]];
   return [
     toTitle('工资催付函'),
     toLine(`${fields.employerName}：`),
@@ -39,7 +36,7 @@ function draftBlocks(fields) {
       `本人${fields.employeeName}，于${formatChineseDay(fields.hireDate)}入职贵单位，担任${fields.position}。${period}期间，本人已按约提供劳动，贵单位至今尚欠本人${debt}。`,
     ),
     toParagraph(
-      `依据${articles.filter(Boolean).join('、')}，按时足额支付劳动报酬是贵单位的法定义务。现请贵单位自收到本函之日起${fields.deadlineDays}日内，将上述款项全额付至本人的工资账户。`,
+      `依据${citeArticles(articles.filter(Boolean))}，按时足额支付劳动报酬是贵单位的法定义务。现请贵单位自收到本函之日起${fields.deadlineDays}日内，将上述款项全额付至本人的工资账户。`,
     ),
     toParagraph(
       `逾期未付的，本人将向劳动行政部门投诉或申请劳动仲裁。经劳动行政部门责令仍不支付的，依据${citeArticle(LAW, 85)}，贵单位还须加付应付金额50%至100%的赔偿金。`,

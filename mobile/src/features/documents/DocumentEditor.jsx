@@ -1,5 +1,6 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createDocumentFieldsSchema, findDocumentFlags, renderDocument } from '@xincheng/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -71,12 +72,15 @@ export function DocumentEditor({ template, initialFields, documentId, onSaved })
   const { showSuccess } = useSnackbar();
   const policy = usePolicy();
   const form = useSchemaForm(createDocumentFieldsSchema(template), initialFields);
-  const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const navigation = useNavigation();
   const [preview, setPreview] = useState(null);
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty && !preview);
+  const isSavedRef = useRef(false);
   const save = useEditMutation({
     onSuccess(recordId) {
+      isSavedRef.current = true;
       showSuccess(t('common.saved'));
-      leaveScreen(() => onSaved(recordId));
+      onSaved(recordId);
     },
   });
 
@@ -91,6 +95,12 @@ export function DocumentEditor({ template, initialFields, documentId, onSaved })
     for (const flag of preview.flags) form.setError(flag.field, { message: getFlagMessage(flag) });
     setPreview(null);
   }
+
+  // Going back from an unsaved preview returns to the form.
+  usePreventRemove(preview !== null, ({ data }) => {
+    if (isSavedRef.current) navigation.dispatch(data.action);
+    else showForm();
+  });
 
   function saveDocument() {
     save.mutate({

@@ -30,8 +30,9 @@ export function LegalAssistantScreen({ navigation, route }) {
   // The composer empties once its text is on the way, and gets it back if the call fails.
   const { list, ask } = useLegalThread(threadId, {
     onMutate: ({ question }) => setDraft((text) => (text === question ? '' : text)),
-    onError: (error, { question, isRetry }) =>
-      isRetry || setDraft((text) => `${question}\n${text}`.trim()),
+    onError(error, { question, isRetry }) {
+      if (!isRetry) setDraft((text) => `${question}\n${text}`.trim());
+    },
   });
   const canAsk = isOnline && !ask.isPending;
   const isTooLong = draft.length > LIMITS.messageLength;

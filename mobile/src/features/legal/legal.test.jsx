@@ -12,7 +12,6 @@ import {
 } from '../../../../test/support/app';
 import { navigationRef } from '../../navigation/AppNavigator';
 
-
 const COMPOSER_LABEL = '说说你的情况';
 const QUESTION = '试用期最长多久';
 const CITATION = '《劳动合同法》第十九条';
