@@ -29,16 +29,21 @@ const PART_TIME_EXEMPT_CODES = [
 const LOW_ACCESS_JOB =
   /(?:岗位|职位|担任|从事|录用[你您]?为)[^,]{0,6}(?:保洁|保安|前台|服务员|收银|普工|司机|门卫|快递员|骑手|搬运|洗碗|操作工|分拣)/;
 
-function findRuleQuote({ phrases, exception, isViolation = () => true }, sentences) {
+function findRuleQuote(rule, sentences) {
+  const { phrases, exception, clauseException, isViolation = () => true } = rule;
   return listStatements(sentences, phrases).find(
-    (statement) => !exception?.test(statement.text) && isViolation(statement.groups, statement),
+    (statement) =>
+      !exception?.test(statement.text) &&
+      !clauseException?.test(statement.clause) &&
+      isViolation(statement.groups, statement),
   )?.quote;
 }
 
 /** A training penalty may not exceed the cost, nor the cost's share for the unserved period. */
 function findTrainingPenaltyQuote(sentences) {
   const trainingSentences = sentences.filter(
-    ({ text, previousText }) => /培训/.test(text + previousText) && !/竞业|保密/.test(text),
+    ({ text, previousText }) =>
+      /培训/.test(text + previousText) && !/(?:竞业|保密).*违约金/.test(text),
   );
   const [cost] = listStatements(trainingSentences, TRAINING_COST_PHRASES);
   const [penalty] = listStatements(trainingSentences, PENALTY_PHRASES);

@@ -8,6 +8,7 @@ const DENIED_PREFIX_PATTERN = new RegExp(
   `${DENIAL}|[免零0非](任何|另行|额外|被)?$|` +
     '不(?![满足论管分合达符少低超到同定休]|通过|胜任|转正)|无(?![论故]|固定|条件|理由)|未(?![满经获完达能按婚育来做干]|通过|到)',
 );
+const CONDITION_PATTERN = /(?:^|:)(?:如|若|除|经|因|凡|在)|(?:的|时|者|内|期间)$/;
 const MAX_PREFIX_LENGTH = 50;
 
 const MACROS = {
@@ -58,10 +59,23 @@ function mentionsPhrase(text, phrases) {
   return phrases.getPatterns().some((phrase) => text.search(phrase) >= 0);
 }
 
-/** Returns `{ quote, text, groups }` for each assertion of `phrases`, in the sentences' order. */
+/** Returns the clauses that `match` spans, with the conditions that directly precede them. */
+function getClause(text, match) {
+  const earlierClauses = text.slice(0, match.index).split(',');
+  const start = [earlierClauses.pop()];
+  while (CONDITION_PATTERN.test(earlierClauses.at(-1) ?? '')) start.unshift(earlierClauses.pop());
+  const [end] = text.slice(match.index + match[0].length).split(',');
+  return start.join() + match[0] + end;
+}
+
+/** Returns the sentence with `groups` and `clause` for each assertion of `phrases`, in order. */
 export function listStatements(sentences, phrases) {
   return sentences.flatMap((sentence) =>
-    listAssertions(sentence.text, phrases).map(({ groups }) => ({ ...sentence, groups })),
+    listAssertions(sentence.text, phrases).map((match) => ({
+      ...sentence,
+      groups: match.groups,
+      clause: getClause(sentence.text, match),
+    })),
   );
 }
 
@@ -92,7 +106,7 @@ const RESTATEMENT_PHRASES = definePhrases(
 );
 const PROTECTIVE_LEAD_IN_PHRASES = definePhrases(
   'EMPLOYER[^,]{0,4}(不得|不会|禁止)',
-  'EMPLOYEE(可以?|有权)',
+  'EMPLOYEE(可以?|有权)[^,]{0,8}(解除|拒绝|投诉)',
   '无效',
 );
 

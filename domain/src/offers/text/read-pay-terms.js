@@ -37,7 +37,8 @@ const UNPAID_PROBATION_PHRASES = definePhrases(
   '试[用工岗]期?[间内]?(?:\\d{1,2}个?[天月周])?,?(?:无薪|[无没]有?(?:工资|薪|报酬)|不(?:发放?|支付|计发?)(?:工资|薪|报酬))|无薪试[用工岗]',
 );
 const HALF_PAY_PHRASES = definePhrases('试用(?!期?(?:满|后))~(?:工资|薪)~(?:减半|一半)');
-const OTHER_PERCENT_TOPIC = /公积金|绩效|提成|奖金|加班|补偿|社保|完成率|合格率|指标|出勤|业绩/;
+const OTHER_PERCENT_TOPIC =
+  /公积金|绩效|提成|奖金|加班|补偿|社保|完成率|合格率|指标|出勤|业绩|占|最低工资|生活费|病假/;
 
 function readPeriod(label, suffix) {
   if (/时薪|每小时|小时(?:工资|计酬|报酬)/.test(label) || /^(?:\/|每|1)小?[时h]/.test(suffix))

@@ -31,6 +31,7 @@ function continuesLine(previousLine, line) {
   return (
     isUnfinished &&
     !/[。；;！!：:|]$/.test(previousLine) &&
+    !(/个月$/.test(previousLine) && /^(工资|薪|月薪)/.test(line)) &&
     !LIST_MARKER_PATTERN.test(line) &&
     !FIELD_LABEL_PATTERN.test(line) &&
     splitCells(line).length === 1
@@ -87,11 +88,16 @@ function normalizeCharacters(source) {
 
 /** Returns the text that opens the list of `segment`, given that of the `previous` segment. */
 function findLeadIn(segment, previous, previousLeadIn) {
+  const ownLeadIn = LEAD_IN_PATTERN.exec(segment.text)?.[0];
+  if (ownLeadIn) return ownLeadIn;
   const isContinued = /[；;：:]$/.test(previous.quote);
-  const newLeadIn = isContinued && LEAD_IN_PATTERN.exec(previous.text)?.[0];
-  if (newLeadIn) return newLeadIn;
   const isListItem = isContinued || LIST_MARKER_PATTERN.test(segment.quote);
   return isListItem && !SECTION_PATTERN.test(segment.quote) ? previousLeadIn : '';
+}
+
+/** Completes an item of a list of grounds for dismissal: 排名末位的 becomes 排名末位的,解除. */
+function inheritOutcome(text, leadIn) {
+  return text.endsWith('的') && /解除|辞退|解聘|终止/.test(leadIn) ? `${text},解除` : text;
 }
 
 /** Prefixes `text` with the heading above it, or names the probation to which 期间 refers. */
@@ -128,6 +134,11 @@ export function splitSentences(offerText) {
       .slice(Math.max(0, index - 2), index)
       .map((item) => item.text)
       .join();
-    return { quote: segment.quote, text: inheritSubject(text, previous), previousText, leadIn };
+    return {
+      quote: segment.quote,
+      text: inheritOutcome(inheritSubject(text, previous), leadIn),
+      previousText,
+      leadIn,
+    };
   });
 }

@@ -27,8 +27,8 @@ function listDelayPhrases(benefit) {
 }
 
 /** A refusal that covers only the probation is a delay, not a waiver. */
-const isOnlyInProbation = (text) =>
-  /试用期|[前头]\d个月/.test(text) && !/放弃|转正后也|均不/.test(text);
+const isOnlyInProbation = (clause) =>
+  /试用期|[前头]\d个月/.test(clause) && !/放弃|转正后也|均不/.test(clause);
 
 function getMinLeaveDays(text) {
   const serviceYears = Number(
@@ -66,7 +66,7 @@ export const BENEFIT_RULES = [
     ),
     exception:
       /个人(?:应|需)?(?:缴纳?|承担|负担)?的?部分|非全日制|退休返聘|离职后|入职前|实习|工伤保险[^,]{0,12}不缴/,
-    isViolation: (_, { text }) => !isOnlyInProbation(text),
+    isViolation: (_, { clause }) => !isOnlyInProbation(clause),
   },
   {
     code: 'housing_fund_missing',
@@ -97,7 +97,8 @@ export const BENEFIT_RULES = [
       `(?:${NONE}|${refuse('(?:享[受有]|设|提供|安排)')})${LEAVE}|${LEAVE}:${NONE}`,
       `满(?:[2-9]|1\\d)年后?,?[才方][^,]{0,4}${LEAVE}`,
     ),
-    exception: /额外|福利年假|另[有享]|折算|不满1年|提前|增加/,
+    exception: /折算/,
+    clauseException: /额外|福利年假|另[有享]|不满1年|提前|增加/,
     isViolation: (groups, { text }) => !groups?.value || groups.value < getMinLeaveDays(text),
   },
 ];

@@ -54,7 +54,8 @@ export const HIRING_RULES = [
       `EMPLOYER~${AT_WILL}~试用期~${DISMISS}|EMPLOYER~${AT_WILL}~${DISMISS}~试用期`,
     ),
     exception:
-      /录用条件|严重违|39条|三十九条|法定|依法|(?:不得|不会|不能|不可)[^,]{0,8}(?:随时|随意|无|任意|任何)/,
+      /录用条件|严重违|39条|三十九条|(?:不得|不会|不能|不可)[^,]{0,8}(?:随时|随意|无|任意|任何)/,
+    clauseException: /法定|依法/,
   },
   {
     code: 'no_written_contract',
@@ -81,9 +82,9 @@ export const HIRING_RULES = [
       '[押压](?:\\d(?:\\.5)?个月|\\d{1,2}天|首月|第1个月)的?(?:工资|薪)|提供~(?:担保|保证人)|自费购买~(?:工装|工服|制服|产品|设备)',
       '(?:入职|报到|上岗)~(?:缴纳?|交纳?)(?:费用)?\\d{2,6}元',
     ),
-    exception: new RegExp(
-      `服务期|专项|专业技术|违约金|${PAID_BY_EMPLOYER}|(?:押金|保证金):(?:无|不|免|0)|社保|公积金`,
-    ),
+    exception:
+      /服务期|专项|专业技术|(?:押金|保证金):(?:无|不|免|0)|,[^,]{0,8}报销|,(?:均|全部|费用)?由(?:甲方|公司)承担/,
+    clauseException: new RegExp(`违约金|社保|公积金|${PAID_BY_EMPLOYER}`),
   },
   {
     code: 'documents_withheld',

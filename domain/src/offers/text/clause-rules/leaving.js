@@ -8,25 +8,30 @@ const INJURY = '(?:工伤|伤亡|受伤|负伤|事故|伤害|职业病|伤残|�
 const DISCLAIM = `(?:概不负责|免责|${refuse('(?:承担|负|赔)')})`;
 const PROBATION_NOTICE_DAYS = 3;
 
-// A penalty is lawful for funded training, confidentiality, a non-compete and special benefits.
-const LAWFUL_PENALTY_TOPIC =
-  /服务期|(?<!入职|岗前|上岗)培训|竞业|竞争|保密|秘密|泄[露密]|落户|户口|住房|购房|安家费|签[字约](?:费|奖)|特殊待遇/;
+const SERVICE_PERIOD_BENEFIT =
+  /(?<!入职|岗前|上岗)培训|落户|户口|住房(?!公积金)|购房|安家费|签[字约][费奖]|特殊待遇/;
+const LAWFUL_PENALTY_TOPIC = new RegExp(
+  `${SERVICE_PERIOD_BENEFIT.source}|竞业|竞争|保密|秘密|泄[露密]|约定服务期`,
+);
 
-function isLawfulPenalty({ text, previousText }) {
-  if (/服务期/.test(text) && !/培训|服务期约定|约定服务期|法定/.test(text + previousText)) {
-    return LAWFUL_PENALTY_TOPIC.test(text.replaceAll('服务期', '') + previousText);
-  }
-  if (LAWFUL_PENALTY_TOPIC.test(text)) return true;
-  const refersBack = /上述|前款|本条|该|此|违反|违约的|否则/.test(text);
-  return /服务期/.test(previousText) || (refersBack && LAWFUL_PENALTY_TOPIC.test(previousText));
+function isLawfulPenalty({ text, clause, previousText }) {
+  const context = previousText + text;
+  if (LAWFUL_PENALTY_TOPIC.test(clause) || /违反服务期|服务期约定/.test(clause)) return true;
+  // A service period is lawful only in return for funded training or a special benefit.
+  if (/服务期/.test(context) && SERVICE_PERIOD_BENEFIT.test(context)) return true;
+  const refersBack = /上述|前款|本条|该|此|违反|违者|违约的|否则/.test(text);
+  const isForLeaving = new RegExp(RESIGN).test(clause);
+  return isForLeaving
+    ? SERVICE_PERIOD_BENEFIT.test(text)
+    : LAWFUL_PENALTY_TOPIC.test(refersBack ? context : text);
 }
 
-function isNoticeTooLong(groups, { text }) {
-  const clause = text
-    .slice(0, text.indexOf(`${groups.count}`))
+function isNoticeTooLong(groups, { text, clause }) {
+  const subject = clause
+    .slice(0, clause.indexOf(`提前${groups.count}`))
     .split(/转正|正式|试用期[满后]/)
     .at(-1);
-  const isProbation = /试用期/.test(clause) && !/提前3[天日]|3个工作日/.test(text);
+  const isProbation = /试用期/.test(subject) && !/提前3[天日]|3个工作日/.test(text);
   return isProbation ? toDays(groups) > PROBATION_NOTICE_DAYS : toMonths(groups) > 1;
 }
 
@@ -97,7 +102,8 @@ export const LEAVING_RULES = [
       'EMPLOYER(?:可以?|有权)[^,]{0,10}随时(?:单方面?)?(?:终止|解除|辞退)',
     ),
     exception:
-      /试用|期满|届满|到期|退休|死亡|破产|吊销|法定|录用条件|培训或|严重|四十四条|44条|三十九条|39条|虚假|刑事|以完成|任务完成|养老|培训|调岗|胜任|依法/,
+      /期满|届满|到期|退休|录用条件|胜任|培训或|调岗|严重|四十四条|44条|三十九条|39条|以完成|任务完成/,
+    clauseException: /试用|养老|死亡|破产|吊销|法定|依法|虚假|刑事|培训/,
     isViolation: (_, { text, leadIn }) => !/随时/.test(text) || !/下列|之一/.test(text + leadIn),
   },
   {

@@ -40,7 +40,8 @@ export const WORK_RULES = [
       '(?:每?[2-4]周|每0\\.5个月)(?:仅|只|安排)?休息?1[天日次]|连续(?:工作|上班)(?:[1-9]\\d|[7-9])天[^,]{0,2},?休',
       '每个?月(?:须|需)?(?:工作|出勤|上班)(?:28|29|30|31)天',
     ),
-    exception: /营业|热线|年假|带薪|额外|轮休|轮班/,
+    exception: /营业|热线|轮休|轮班/,
+    clauseException: /年假|带薪|额外/,
     isViolation: (groups) => !groups?.value || groups.value < MIN_MONTHLY_REST_DAYS,
   },
   {
@@ -61,7 +62,8 @@ export const WORK_RULES = [
     phrases: definePhrases(
       `(?<day>${HOLIDAY}|${REST_DAY}|工作日|平时|平日|延长|延时|加班)(?:(?!${HOLIDAY}|${REST_DAY}|奖)[^%倍]){0,32}?NUMBER(?<unit>%|倍)`,
     ),
-    exception: /分别|基数|额外|另/,
+    exception: /基数/,
+    clauseException: /分别|额外|另|试用|全额/,
     isViolation({ day, value, unit }, { text }) {
       const percent = unit === '倍' ? value * 100 : Number(value);
       const isAboutOvertime = /加班|延长|上班|出勤|值班|安排[^,]{0,6}工作/.test(text);
@@ -77,6 +79,6 @@ export const WORK_RULES = [
       `${WAGE}~[以用]~${GOODS}~(?:发放|支付|抵|代替|形式)`,
       `${GOODS}~(?:抵|代替|替代)~(?:工资|薪)|只发~生活费|生活费…${LONG_PERIOD}~(?:发|结|支付)`,
     ),
-    exception: /(?:绩效|奖金|提成|年终奖|13薪)[^,]{0,10}(?:季|年)/,
+    clauseException: /绩效|奖金|提成|年终奖|13薪/,
   },
 ];
