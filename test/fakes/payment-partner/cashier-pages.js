@@ -105,7 +105,7 @@ export function renderLinkPage({ link, balanceFen, cancelUrl, form, error }) {
 
 function renderPaymentRow({ transactionId, merchant, amountFen, refundableFen, occurredAt }) {
   const refundedFen = amountFen - refundableFen;
-  const refundNote = refundedFen > 0 ? ` · 已退 ¥${formatYuan(refundedFen)}` : '';
+  const refundNote = refundedFen > 0 ? html`<p>已退 ¥${formatYuan(refundedFen)}</p>` : '';
   const refundForm = html`<form method="post">
     <input type="hidden" name="transactionId" value="${transactionId}" />
     <input
@@ -119,7 +119,8 @@ function renderPaymentRow({ transactionId, merchant, amountFen, refundableFen, o
   return html`<li>
     <div>
       <b>${merchant}</b>
-      <p>${toChinaDay(occurredAt).slice(5)} · ¥${formatYuan(amountFen)}${refundNote}</p>
+      <p>${toChinaDay(occurredAt).slice(5)} · ¥${formatYuan(amountFen)}</p>
+      ${refundNote}
     </div>
     ${refundableFen > 0 ? refundForm : ''}
   </li>`;
