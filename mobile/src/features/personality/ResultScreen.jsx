@@ -11,19 +11,35 @@ import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { HeroCard } from '../../components/HeroCard';
-import { ListRow } from '../../components/ListRow';
+import { IconTile } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
 import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { RowGroup } from '../../components/SurfaceCard';
+import { DividedList, SurfaceCard } from '../../components/SurfaceCard';
 import { useEditMutation } from '../../data/use-edits';
 import { useFormat } from '../../i18n/use-format';
 import { combineQueries, QueryPage, selectRecord } from '../exams';
 
-const INSIGHT_ROWS = {
+const INSIGHT_ICONS = {
   strength: { icon: Star, hue: 'pink' },
   advice: { icon: Lightbulb, hue: 'warning' },
   suitedWork: { icon: Briefcase, hue: 'info' },
 };
+
+function InsightRow({ field, text }) {
+  const { t } = useTranslation();
+  return (
+    <Row accessible align="flex-start">
+      <IconTile {...INSIGHT_ICONS[field]} />
+      <Column gap="xxs" isFlexible>
+        <AppText variant="strong">{t(`personality.insights.${field}`)}</AppText>
+        <AppText variant="small" tone="secondary">
+          {text}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
 
 function ResultContent({ result, test }) {
   const { t } = useTranslation();
@@ -43,17 +59,13 @@ function ResultContent({ result, test }) {
         </AppText>
       </HeroCard>
       <TraitBars dimensions={test.dimensions} traitCounts={result.traitCounts} />
-      <RowGroup>
-        {Object.entries(INSIGHT_ROWS).map(([field, appearance]) => (
-          <ListRow
-            key={field}
-            {...appearance}
-            title={t(`personality.insights.${field}`)}
-            subtitle={localizeText(profile[field])}
-            subtitleLineCount={6}
-          />
-        ))}
-      </RowGroup>
+      <SurfaceCard>
+        <DividedList>
+          {Object.keys(INSIGHT_ICONS).map((field) => (
+            <InsightRow key={field} field={field} text={localizeText(profile[field])} />
+          ))}
+        </DividedList>
+      </SurfaceCard>
       <Footnote>{t('personality.forFun')}</Footnote>
     </>
   );
