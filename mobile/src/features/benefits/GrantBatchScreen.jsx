@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,9 @@ import { GrantSheet } from './GrantSheet';
 import { AmountWithBadge, PersonRow } from './rows';
 import { useFormatAmount } from '../../components/AmountText';
 import { TextButton } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { SegmentedField } from '../../components/fields/SegmentedField';
+import { Column } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -36,12 +39,15 @@ function DismissFailuresButton({ batchId, onDismissed }) {
   const dismissal = useCallableMutation('dismissGrantFailures', { onSuccess: onDismissed });
   return (
     <>
-      <TextButton
-        label={t('benefits.resend.dismiss')}
-        hue="neutral"
-        isDisabled={dismissal.isPending}
-        onPress={() => dismissal.mutate({ batchId })}
-      />
+      <Column align="center">
+        <Chip
+          label={t('benefits.resend.dismiss')}
+          icon={BellOff}
+          hue="neutral"
+          isDisabled={dismissal.isPending}
+          onPress={() => dismissal.mutate({ batchId })}
+        />
+      </Column>
       <ErrorNotice error={dismissal.error} />
     </>
   );
