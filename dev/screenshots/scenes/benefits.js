@@ -57,9 +57,6 @@ export async function captureBatch(driver, { server }) {
   const pendingBatch = await grant(200_00, { occasion: 'transport' });
 
   await driver.signIn(admin);
-  await driver.open('Workspace');
-  await driver.waitForText('每月发放');
-  await driver.capture('benefits-workspace');
   await driver.open('Employee', { employeeId: unverified.id });
   await driver.waitForText('交通补贴');
   await driver.capture('benefits-employee');
@@ -96,6 +93,9 @@ export async function captureFunds(driver, { server }) {
   await driver.press('¥5,000');
   await driver.waitForText('充值记录');
   await driver.capture('benefits-top-up');
+  await driver.press('申请退回余额');
+  await driver.waitForText('福利余额退回');
+  await driver.press('返回');
   await driver.press('已到账');
   await driver.waitForText('充值已到账');
   await driver.capture('benefits-top-up-paid');
@@ -109,4 +109,11 @@ export async function captureFunds(driver, { server }) {
   await driver.capture('benefits-invites');
   await driver.press('周航');
   await driver.capture('benefits-invite');
+}
+
+export async function captureDemoFunds(driver, { accounts }) {
+  await driver.signIn(accounts.admin);
+  await driver.open('Workspace');
+  await driver.waitForText('每月发放');
+  await driver.capture('benefits-workspace');
 }

@@ -82,3 +82,12 @@ export async function captureSpending(driver, { server }) {
   await driver.waitForText('需要联网');
   await driver.capture('wallet-offline');
 }
+
+export async function captureTwoEmployers(driver, { accounts }) {
+  await driver.signIn(accounts.employee);
+  await driver.waitForText('个钱包合计');
+  await driver.capture('wallet-home-two-employers');
+  await driver.press('付款');
+  await driver.waitForText(/^收到 /);
+  await driver.capture('wallet-two-employers');
+}
