@@ -92,6 +92,11 @@ test('skips the minimum wage without a city', () => {
   expect(listCodes('月薪1000元', null)).not.toContain('below_minimum_wage');
 });
 
+test('quotes a sentence across an indented Windows line break', () => {
+  const text = '入职当天，\r\n  押金为500元。';
+  expect(text).toContain(checkText(text).flags[0].quote);
+});
+
 test('bounds the quote of a text without punctuation', () => {
   const [flag] = checkText(`工伤自负${'字'.repeat(8000)}`).flags;
   expect(flag.quote).toHaveLength(600);

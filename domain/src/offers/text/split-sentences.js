@@ -5,6 +5,8 @@ const LIST_MARKER_PATTERN =
   /^\s*(?:第[\d一二三四五六七八九十]{1,4}[条章]|[(（][\d一二三四五六七八九十]{1,3}[)）]|[一二三四五六七八九十]{1,3}[、.．]|\d{1,2}(?:\.\d{1,2}){1,2}(?=\s)|\d{1,2}[、)）]|\d{1,2}[.．](?!\d)|[-*•·●■◆#>①-⑳]{1,4})\s*/;
 const FIELD_LABEL_PATTERN = /^[^，,。]{1,10}[:：]/;
 const CELL_SEPARATOR_PATTERN = /[|｜\t]| {2,40}|\u3000/;
+const FORM_BLANK_PATTERN =
+  /(?<=[\d一二两三四五六七八九十壹贰叁肆伍陆])[ \u3000]{1,20}(?=个?[年月日天元%](?![薪假工])|小时)|(?<=[自从至为]|\d {0,20}[年月])[ \u3000]{1,20}(?=\d)/g;
 // The limit bounds each quote, and the work of a rule that rereads its sentence for every match.
 const MAX_SENTENCE_LENGTH = 600;
 const SENTENCE_PATTERN = new RegExp(`[^。；;！!]{1,${MAX_SENTENCE_LENGTH}}[。；;！!]?`, 'g');
@@ -15,8 +17,13 @@ const UNCHECKED_OPTION_PATTERN = /[□☐][^□☐☑☒√✓✔■]{0,60}/g;
 const MIN_WRAPPED_LINE_LENGTH = 24;
 const MIN_TABLE_COLUMN_COUNT = 3;
 
-function splitCells(line) {
-  return line
+/** Splits a table row. Wrapped lines and the blanks of a filled-in form (试用期  3  个月) are no cells. */
+function splitCells(text) {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .join('')
+    .replace(FORM_BLANK_PATTERN, '')
     .split(CELL_SEPARATOR_PATTERN)
     .map((cell) => cell.trim())
     .filter(Boolean);
@@ -39,13 +46,15 @@ function continuesLine(previousLine, line) {
 }
 
 function splitParagraphs(text) {
-  const lines = text.split(/\r\n?|\n/).map((line) => line.trim());
+  const lines = text.split('\n');
   const paragraphs = [];
   lines.forEach((line, index) => {
     if (/^[\s|:+=-]*$/.test(line)) return;
-    if (index > 0 && continuesLine(lines[index - 1], line))
+    if (index > 0 && continuesLine(lines[index - 1].trim(), line.trim())) {
       paragraphs.push(`${paragraphs.pop()}\n${line}`);
-    else paragraphs.push(line);
+    } else {
+      paragraphs.push(line);
+    }
   });
   return paragraphs;
 }
@@ -58,13 +67,13 @@ function splitSegments(paragraphs) {
     if (cells.length === headers.length && paragraph.length <= MAX_SENTENCE_LENGTH) {
       const rowLabel = /\d/.test(cells[0]) ? '' : cells[0];
       return cells.map((cell, index) => ({
-        quote: paragraph,
+        quote: paragraph.trim(),
         source: `${index > 0 ? rowLabel : ''},${headers[index]}:${cell}`,
       }));
     }
     const isHeaderRow = cells.length >= MIN_TABLE_COLUMN_COUNT && !/[\d:：]/.test(paragraph);
     headers = isHeaderRow ? cells : [];
-    return (paragraph.match(SENTENCE_PATTERN) ?? []).map((sentence) => ({
+    return (paragraph.trim().match(SENTENCE_PATTERN) ?? []).map((sentence) => ({
       quote: sentence.trim(),
       source: splitCells(sentence.replace(LIST_MARKER_PATTERN, '')).join(':'),
     }));
@@ -114,9 +123,9 @@ function inheritSubject(text, previous) {
 }
 
 /**
- * Splits an offer into `{ quote, text, previousText, leadIn }`. `quote` is verbatim. `text` is normalized for
- * matching and starts with the heading above it, if any. `leadIn` is the text that opens the list
- * to which the sentence belongs (有下列情形之一的，…：), or ''.
+ * Splits an offer into `{ quote, text, previousText, leadIn }`. `quote` is verbatim. `text` is
+ * normalized for matching, and `previousText` is the two sentences before it. `leadIn` is the text
+ * that opens the list to which the sentence belongs (有下列情形之一的，…：), or ''.
  */
 export function splitSentences(offerText) {
   const segments = splitSegments(splitParagraphs(offerText)).map(({ quote, source }) => ({

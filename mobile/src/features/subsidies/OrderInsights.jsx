@@ -30,12 +30,12 @@ function CityFigures({ cityCode }) {
     <DetailPanel>
       <DetailRow
         label={t('subsidies.order.minimumWage', { city: formatCity(cityCode) })}
-        note={t('subsidies.order.since', { month: formatMonth(minimumWage.period) })}
+        note={t('subsidies.order.asOf', { month: formatMonth(minimumWage.period) })}
         value={formatFigure(minimumWage.monthlyFen)}
       />
       <DetailRow
         label={t('subsidies.order.pensionBase')}
-        note={t('subsidies.order.since', { month: formatMonth(validFrom) })}
+        note={t('subsidies.order.asOf', { month: formatMonth(validFrom) })}
         value={`${formatFigure(floorFen)}–${formatFigure(capFen)}`}
       />
     </DetailPanel>
