@@ -6,7 +6,7 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { MeScreen } from './MeScreen';
-import { ProfileScreen } from './ProfileScreen';
+import { ProfileFormScreen } from './ProfileFormScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { TermsScreen } from './TermsScreen';
 
@@ -26,14 +26,14 @@ export const accountFeature = {
     },
     {
       name: 'Profile',
-      component: ProfileScreen,
+      component: ProfileFormScreen,
       titleKey: 'account.profile.title',
       descriptionKey: 'account.profile.description',
       section: 'me',
       order: 10,
       icon: UserPen,
     },
-    { name: 'ProfileSetup', component: ProfileScreen, titleKey: 'account.profile.setupTitle' },
+    { name: 'ProfileSetup', component: ProfileFormScreen, titleKey: 'account.profile.setupTitle' },
     {
       name: 'Settings',
       component: SettingsScreen,

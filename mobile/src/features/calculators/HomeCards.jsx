@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CALCULATOR_KINDS, createInitialInput, getOpeningMonth } from './calculator-kinds';
 import { useSavedCalculations } from './saved-calculations';
-import { useCalculation } from './use-calculator';
+import { useCalculation } from './use-calculator-form';
 import { usePolicy } from './use-policy';
 import { useFormatAmount } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';

@@ -15,7 +15,7 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useFormat } from '../../../i18n/use-format';
 import { AmountRow } from '../AmountRow';
 import { CalculatorPage } from '../CalculatorPage';
-import { useCalculator } from '../use-calculator';
+import { useCalculatorForm } from '../use-calculator-form';
 
 // The height of the chart's card, which the empty state keeps so that the fields do not move.
 const CHART_CARD_HEIGHT = 350;
@@ -71,7 +71,7 @@ function SchemeTable({ scheme, result, input }) {
 export function SchemeComparisonScreen() {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
-  const calculator = useCalculator('compare');
+  const calculator = useCalculatorForm('compare');
   const { input, result, bindField } = calculator;
   const tierOptions = result?.tiersFen.map((value) => ({
     value,

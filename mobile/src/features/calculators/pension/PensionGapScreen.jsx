@@ -15,7 +15,7 @@ import { useFormat } from '../../../i18n/use-format';
 import { CalculatorPage } from '../CalculatorPage';
 import { CollapsibleCard } from '../CollapsibleCard';
 import { PersonInputs } from '../PersonInputs';
-import { useCalculator } from '../use-calculator';
+import { useCalculatorForm } from '../use-calculator-form';
 import { WaitingHero } from '../WaitingHero';
 
 function ResultHero({ result, errors }) {
@@ -133,7 +133,7 @@ function MainFields({ calculator: { input, bindField } }) {
 export function PensionGapScreen() {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const calculator = useCalculator('pension');
+  const calculator = useCalculatorForm('pension');
   const { input, result, errors } = calculator;
   const missingMonths = result?.estimate.missingMonths;
   return (

@@ -13,7 +13,7 @@ import { useOpenRoute } from '../../../navigation/routes';
 import { CalculatorPage } from '../CalculatorPage';
 import { CollapsibleCard } from '../CollapsibleCard';
 import { PersonInputs } from '../PersonInputs';
-import { useCalculator } from '../use-calculator';
+import { useCalculatorForm } from '../use-calculator-form';
 import { WaitingHero } from '../WaitingHero';
 
 function ResultHero({ result, errors }) {
@@ -112,7 +112,7 @@ function Explanation({ result }) {
 export function RetirementScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const calculator = useCalculator('retirement');
+  const calculator = useCalculatorForm('retirement');
   const { input, result, errors, bindField } = calculator;
   return (
     <CalculatorPage calculator={calculator} footnote={t('calculators.retirement.footnote')}>

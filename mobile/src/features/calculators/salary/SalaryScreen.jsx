@@ -17,7 +17,7 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useFormat } from '../../../i18n/use-format';
 import { getFundRate, getOpeningMonth } from '../calculator-kinds';
 import { CalculatorPage } from '../CalculatorPage';
-import { useCalculator } from '../use-calculator';
+import { useCalculatorForm } from '../use-calculator-form';
 import { WaitingHero } from '../WaitingHero';
 
 const NATIONAL_FUND_RANGE = { minRate: 0.05, maxRate: 0.12 };
@@ -75,7 +75,7 @@ function FundRateField({ calculator: { input, policy, today, bindField } }) {
 
 export function SalaryScreen() {
   const { t } = useTranslation();
-  const calculator = useCalculator('salary');
+  const calculator = useCalculatorForm('salary');
   const { input, result, errors, today, bindField } = calculator;
   const [chosenMonth, setChosenMonth] = useState(0);
   const month = chosenMonth >= input.startMonth ? chosenMonth : getOpeningMonth(input, today);

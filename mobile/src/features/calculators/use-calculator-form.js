@@ -33,7 +33,7 @@ export function useCalculation(kind, input, policy) {
  * The state of a calculator screen. Its input starts from the Profile, overlaid with the route's
  * `inputs`. The result is derived during the render, so a keystroke is one commit and no request.
  */
-export function useCalculator(kind) {
+export function useCalculatorForm(kind) {
   const { params } = useRoute();
   const profile = useProfile();
   const policy = usePolicy();

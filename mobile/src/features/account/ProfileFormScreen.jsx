@@ -36,7 +36,7 @@ const FIELD_NAMES = [
   'accountBalanceFen',
 ];
 
-export function ProfileScreen({ navigation, route }) {
+export function ProfileFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
