@@ -81,6 +81,7 @@ export const {
   createPurchaseIntent,
   createTopUp,
   deleteAccount,
+  dismissGrantFailures,
   exportDocument,
   extractText,
   getBenefitStatement,
