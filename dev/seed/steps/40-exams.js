@@ -16,7 +16,7 @@ async function takePaper(user, paperId, wrongIndexes) {
 
 async function takePersonalityTest(user, testId) {
   const { questions } = await getRecord(db.doc(`PersonalityTest/${testId}`));
-  const answers = questions.map(({ options }, index) => (index % 3) % options.length);
+  const answers = questions.map(({ options }, index) => (index % 5) % options.length);
   return user.edit({ collection: 'TestResult', action: 'create', patch: { testId, answers } });
 }
 

@@ -24,7 +24,10 @@ function PaperHero({ paper, certificate }) {
       value: t('exams.questionCount', { count: paper.topicIds.length }),
     },
     { label: t('exams.paper.format'), value: t('exams.paper.singleChoice') },
-    { label: t('exams.paper.passMark'), value: t('common.score', { score: EXAM_PASS_SCORE }) },
+    {
+      label: t('exams.paper.passMark'),
+      value: t('exams.paper.points', { score: EXAM_PASS_SCORE }),
+    },
   ];
   return (
     <HeroCard

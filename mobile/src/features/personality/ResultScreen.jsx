@@ -20,6 +20,8 @@ import { useEditMutation } from '../../data/use-edits';
 import { useFormat } from '../../i18n/use-format';
 import { combineQueries, QueryPage, selectRecord } from '../exams';
 
+// A longer name can have a word that overflows a small phone at display size.
+const MAX_DISPLAY_LENGTH = 10;
 const INSIGHT_ICONS = {
   strength: { icon: Star, hue: 'pink' },
   advice: { icon: Lightbulb, hue: 'warning' },
@@ -45,6 +47,7 @@ function ResultContent({ result, test }) {
   const { t } = useTranslation();
   const { localizeText } = useFormat();
   const profile = test.results[result.type];
+  const name = localizeText(profile.name);
   const label = [localizeText(test.title), findTypeCode(test, result.type)]
     .filter(Boolean)
     .join(' · ');
@@ -54,8 +57,12 @@ function ResultContent({ result, test }) {
         label={label}
         footer={<AppText tone="onHero">{localizeText(profile.description)}</AppText>}
       >
-        <AppText role="heading" variant="display" tone="onHero">
-          {localizeText(profile.name)}
+        <AppText
+          role="heading"
+          variant={name.length > MAX_DISPLAY_LENGTH ? 'largeTitle' : 'display'}
+          tone="onHero"
+        >
+          {name}
         </AppText>
       </HeroCard>
       <TraitBars dimensions={test.dimensions} traitCounts={result.traitCounts} />
