@@ -61,11 +61,16 @@ export async function runScript(main) {
     process.exit(exitCode);
   }
 
+  function failProcess(error) {
+    if (!isExiting) console.error(error instanceof SetupError ? error.message : error);
+    return exitProcess(1);
+  }
+
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitProcess(130));
+  process.on('uncaughtException', failProcess);
   try {
     await exitProcess((await main((cleanup) => cleanups.push(cleanup))) ?? 0);
   } catch (error) {
-    if (!isExiting) console.error(error instanceof SetupError ? error.message : error);
-    await exitProcess(1);
+    await failProcess(error);
   }
 }

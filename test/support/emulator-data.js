@@ -1,5 +1,5 @@
 import { deleteApp, initializeApp } from 'firebase/app';
-import * as firestore from 'firebase/firestore';
+import * as firestore from 'firebase/firestore/lite';
 
 import { PROJECT_ID } from '../../dev/backend/ports.js';
 import { getEmulatorPorts } from '../../dev/backend/users.js';
@@ -27,7 +27,7 @@ export function readDocuments(collectionPath, ...filters) {
   return withDatabase(PROJECT_ID, async (db) => {
     const constraints = filters.map((filter) => firestore.where(...filter));
     const query = firestore.query(firestore.collection(db, collectionPath), ...constraints);
-    const snapshot = await firestore.getDocsFromServer(query);
+    const snapshot = await firestore.getDocs(query);
     return snapshot.docs.map((document) => ({ ...document.data(), id: document.id }));
   });
 }

@@ -5,9 +5,7 @@ import en from './locales/en.json';
 import zh from './locales/zh.json';
 
 export { AiLabel, AiProgress, AiStatusNotice } from './AiStatus';
-export { DeleteRecordButton } from './DeleteRecordButton';
 export { DOCUMENT_MIME_TYPES, DocumentTextField } from './DocumentTextField';
-export { RecordFallbackPage } from './RecordFallbackPage';
 export { ToolHero } from './ToolHero';
 export { useAiConsent, useAiMutation } from './use-ai-consent';
 

@@ -19,7 +19,7 @@ import { Page } from '../../components/Page';
 import { ErrorView, QueryView } from '../../components/QueryView';
 import { useCallableMutation } from '../../data/use-callable';
 import { useRecord, useRecords } from '../../data/use-records';
-import { getGrantTitle, usePartnerSync } from '../wallet';
+import { getGrantTitle, usePartnerRefresh } from '../wallet';
 
 function GrantRow({ grant, onPress }) {
   const { t } = useTranslation();
@@ -141,7 +141,7 @@ export function GrantBatchScreen({ route }) {
   const query = useRecord('GrantBatch', batchId);
   const batch = query.record;
   // The call that created the batch may still be settling it.
-  usePartnerSync({ batchId }, batch?.pendingCount > 0, { isDelayed: true });
+  usePartnerRefresh({ batchId }, batch?.pendingCount > 0, { isDelayed: true });
   if (batch) return <BatchDetails key={batchId} batch={batch} />;
   return (
     <Page>

@@ -15,7 +15,7 @@ import { ErrorView, QueryView } from '../../components/QueryView';
 import { useRecord } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
 import { useCompany } from '../company';
-import { IconHeading, ReferenceRow, usePartnerSync } from '../wallet';
+import { IconHeading, ReferenceRow, usePartnerRefresh } from '../wallet';
 
 const OUTCOME_ICONS = {
   paid: { icon: Check, hue: 'success' },
@@ -62,7 +62,7 @@ export function TopUpResultScreen({ navigation, route }) {
   const payment = useTopUp();
   const isOpen = topUp?.status === 'open';
   const outcome = isOpen && result === 'paid' ? 'waiting' : topUp?.status;
-  usePartnerSync({ topUpId }, isOpen);
+  usePartnerRefresh({ topUpId }, isOpen);
 
   /** After a payment it skips the filled form, from which the same amount could be paid again. */
   function leaveResult() {

@@ -132,13 +132,28 @@ function PensionCard({ policy }) {
   );
 }
 
-/** The three calculators with the user's own figures. */
-export function CalculatorSummary() {
+function RetirementRow({ policy }) {
+  const { t } = useTranslation();
+  const { result, open } = useOwnResult('retirement', policy);
+  const texts = useRetirementTexts(result);
+  return (
+    <RowGroup>
+      <ListRow
+        icon={CALCULATOR_KINDS.retirement.icon}
+        title={texts ? t('calculators.home.countdown') : t('calculators.retirement.title')}
+        subtitle={texts?.date ?? t('calculators.retirement.description')}
+        trailing={texts && <AppText variant="heading">{texts.remaining}</AppText>}
+        onPress={open}
+      />
+    </RowGroup>
+  );
+}
+
+/** The calculators with the user's own figures. */
+export function CalculatorSummary({ hasRetirementRow }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const policy = usePolicy();
-  const { result, open } = useOwnResult('retirement', policy);
-  const texts = useRetirementTexts(result);
   return (
     <>
       <SectionHeading
@@ -150,15 +165,7 @@ export function CalculatorSummary() {
           />
         }
       />
-      <RowGroup>
-        <ListRow
-          icon={CALCULATOR_KINDS.retirement.icon}
-          title={texts ? t('calculators.home.countdown') : t('calculators.retirement.title')}
-          subtitle={texts?.date ?? t('calculators.retirement.description')}
-          trailing={texts && <AppText variant="heading">{texts.remaining}</AppText>}
-          onPress={open}
-        />
-      </RowGroup>
+      {hasRetirementRow && <RetirementRow policy={policy} />}
       <Row align="stretch">
         <SalaryCard policy={policy} />
         <PensionCard policy={policy} />

@@ -1,18 +1,15 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CALCULATOR_KINDS } from './calculator-kinds';
 import { CalculationRow, useSavedCalculations } from './saved-calculations';
 import { useHeadline } from './use-headline';
-import { IconButton } from '../../components/Button';
 import { ChipFilter } from '../../components/Chip';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Column, Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { MaskButton } from '../../components/MaskButton';
-import { useEditMutation } from '../../data/use-edits';
 import { useOpenRoute } from '../../navigation/routes';
 
 export function SavedCalculationsScreen() {
@@ -20,9 +17,7 @@ export function SavedCalculationsScreen() {
   const openRoute = useOpenRoute();
   const describeCalculation = useHeadline();
   const [kind, setKind] = useState(null);
-  const [deletionTarget, setDeletionTarget] = useState(null);
   const list = useSavedCalculations(kind);
-  const deletion = useEditMutation({ onSuccess: () => setDeletionTarget(null) });
   const kindOptions = Object.keys(CALCULATOR_KINDS).map((value) => ({
     value,
     label: t(`calculators.${value}.title`),
@@ -33,12 +28,13 @@ export function SavedCalculationsScreen() {
       <Column isFlexible>
         <CalculationRow calculation={calculation} />
       </Column>
-      <IconButton
-        icon={Trash}
+      <DeleteRecordButton
+        isInRow
+        collection="Calculation"
+        recordId={calculation.id}
         label={t('calculators.history.delete')}
-        tone="tertiary"
-        isPlain
-        onPress={() => setDeletionTarget(calculation)}
+        title={t('calculators.history.confirmDelete')}
+        message={describeCalculation(calculation)}
       />
     </Row>
   );
@@ -62,23 +58,6 @@ export function SavedCalculationsScreen() {
         options={[{ value: null, label: t('common.all') }, ...kindOptions]}
         value={kind}
         onChange={setKind}
-      />
-      <ConfirmSheet
-        isOpen={deletionTarget !== null}
-        icon={Trash}
-        hue="danger"
-        title={t('calculators.history.confirmDelete')}
-        message={deletionTarget && describeCalculation(deletionTarget)}
-        confirmLabel={t('common.delete')}
-        error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate({
-            collection: 'Calculation',
-            action: 'delete',
-            recordId: deletionTarget.id,
-          })
-        }
-        onClose={() => setDeletionTarget(null)}
       />
     </ListPage>
   );

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerSheet } from './AnswerSheet';
-import { QueryPage } from './QueryPage';
 import { QuestionButtons, QuestionStep } from './QuestionStep';
 import { getOptionLetter, usePaperDraft, usePaperQuestions } from './use-exams';
 import { IconButton } from '../../components/Button';
 import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryPage } from '../../components/QueryPage';
 import { useCallableMutation } from '../../data/use-callable';
 import { useFormat } from '../../i18n/use-format';
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AttemptRow } from './AttemptRow';
 import { LockedPaperFooter, OpenPaperFooter } from './PaperFooter';
-import { QueryPage } from './QueryPage';
 import { useAttempts, usePaper } from './use-exams';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/HeroCard';
@@ -12,6 +11,7 @@ import { ListPage } from '../../components/ListPage';
 import { DetailPanel, DetailRow, ListRow } from '../../components/ListRow';
 import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryPage } from '../../components/QueryPage';
 import { RowGroup, SectionHeading, SurfaceCard } from '../../components/SurfaceCard';
 import { useFormat } from '../../i18n/use-format';
 

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttemptScore } from './AttemptRow';
-import { QueryPage } from './QueryPage';
 import { QuestionReview } from './QuestionReview';
 import { combineQueries, useCertificates } from './use-exams';
 import { AppText } from '../../components/AppText';
@@ -12,6 +11,7 @@ import { MeterBar } from '../../components/charts/Bars';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { Column, Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
+import { QueryPage } from '../../components/QueryPage';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useCallableQuery } from '../../data/use-callable';
 import { useRecord } from '../../data/use-records';

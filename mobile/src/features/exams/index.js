@@ -10,7 +10,6 @@ import { PaperScreen } from './PaperScreen';
 import { ResultScreen } from './ResultScreen';
 
 // The parts of a questionnaire, which the personality tests share.
-export { QueryPage } from './QueryPage';
 export { QuestionButtons, QuestionStep } from './QuestionStep';
 export { SummaryCard } from './SummaryCard';
 export { useAnswerDraft } from './use-answer-draft';

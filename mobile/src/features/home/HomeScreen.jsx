@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdviserRow } from '../advisers';
 import { CalculatorSummary, RetirementHero } from '../calculators';
-import { WalletHero } from '../wallet';
+import { useWallets, WalletHero } from '../wallet';
 import { CityChip } from './CityChip';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
@@ -43,6 +43,8 @@ function HomeHeader() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
+  // Without a wallet, the main card already shows the retirement countdown.
+  const hasWallet = useWallets().records.length > 0;
   const tiles = SECTIONS.map(({ id, hubName, icon, hue }) => ({
     label: t(`home.tiles.${id}`),
     icon,
@@ -53,7 +55,7 @@ export function HomeScreen() {
     <Page header={<HomeHeader />}>
       <WalletHero fallback={<RetirementHero />} />
       <TileRow tiles={tiles} />
-      <CalculatorSummary />
+      <CalculatorSummary hasRetirementRow={hasWallet} />
       <AdviserRow />
     </Page>
   );

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { InterviewChat } from './InterviewChat';
 import { InterviewReport } from './InterviewReport';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
+import { QueryPage } from '../../components/QueryPage';
 import { useRecord } from '../../data/use-records';
-import { DeleteRecordButton, RecordFallbackPage } from '../ai';
 
 export function InterviewScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const query = useRecord('InterviewSession', params.sessionId, { withEncryptedFields: true });
   // A call's reply arrives before its snapshot is decrypted, so the newer of the two is shown.
   const [repliedSession, setRepliedSession] = useState(null);
-  if (!query.record) return <RecordFallbackPage query={query} />;
+  if (!query.record) return <QueryPage query={query} />;
 
   const session =
     repliedSession?.updatedAt > query.record.updatedAt ? repliedSession : query.record;

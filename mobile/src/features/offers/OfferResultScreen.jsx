@@ -7,7 +7,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FlagCard } from './FlagCard';
+import { ModelReview } from './ModelReview';
+import { getOfferLevel } from './offer-level';
+import { useOfferCheck } from './use-offer-check';
 import { AppText } from '../../components/AppText';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -20,13 +25,8 @@ import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { createStyleHook, RADII, SPACING } from '../../theme';
-import { DeleteRecordButton } from '../ai';
 import { CitationList, LegalNotice } from '../legal';
 import { RISK_STYLES, RiskBadge } from '../partners';
-import { FlagCard } from './FlagCard';
-import { ModelReview } from './ModelReview';
-import { getOfferLevel } from './offer-level';
-import { useOfferCheck } from './use-offer-check';
 
 function RiskSummary({ check, problems }) {
   const { t } = useTranslation();

@@ -3,9 +3,14 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
+import { CreditCodeDetails } from './CreditCodeDetails';
+import { PartnerChecklist } from './PartnerChecklist';
+import { RISK_STYLES } from './RiskBadge';
+import { VerificationButton } from './VerificationButton';
 import { AppText } from '../../components/AppText';
 import { ScoreArc } from '../../components/charts/ScoreArc';
 import { Chip } from '../../components/Chip';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Column } from '../../components/Layout';
 import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -14,11 +19,6 @@ import { useSnackbar } from '../../components/Snackbar';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useEditMutation } from '../../data/use-edits';
 import { useRecord } from '../../data/use-records';
-import { DeleteRecordButton } from '../ai';
-import { CreditCodeDetails } from './CreditCodeDetails';
-import { PartnerChecklist } from './PartnerChecklist';
-import { RISK_STYLES } from './RiskBadge';
-import { VerificationButton } from './VerificationButton';
 
 function ScoreCard({ check }) {
   const { t } = useTranslation();

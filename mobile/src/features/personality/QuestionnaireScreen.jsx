@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { usePersonalityTests, useTestDraft } from './use-personality';
 import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryPage } from '../../components/QueryPage';
 import { useEditMutation } from '../../data/use-edits';
 import { useFormat } from '../../i18n/use-format';
-import { QueryPage, QuestionButtons, QuestionStep, selectRecord } from '../exams';
+import { QuestionButtons, QuestionStep, selectRecord } from '../exams';
 
 // Long enough to see the choice marked before the next question replaces it.
 const ADVANCE_DELAY_MS = 250;

@@ -1,24 +1,22 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Star from 'lucide-react-native/icons/star';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TraitBars } from './TraitBars';
 import { findTypeCode, usePersonalityTests, useTestResults } from './use-personality';
 import { AppText } from '../../components/AppText';
-import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { HeroCard } from '../../components/HeroCard';
 import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryPage } from '../../components/QueryPage';
 import { DividedList, SurfaceCard } from '../../components/SurfaceCard';
-import { useEditMutation } from '../../data/use-edits';
 import { useFormat } from '../../i18n/use-format';
-import { combineQueries, QueryPage, selectRecord } from '../exams';
+import { combineQueries, selectRecord } from '../exams';
 
 // A longer name can have a word that overflows a small phone at display size.
 const MAX_DISPLAY_LENGTH = 10;
@@ -83,19 +81,24 @@ export function ResultScreen({ navigation, route }) {
   const { resultId } = route.params;
   const resultQuery = selectRecord(useTestResults(), resultId);
   const testQuery = selectRecord(usePersonalityTests(), resultQuery.record?.testId);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useEditMutation({ onSuccess: () => navigation.goBack() });
   const test = testQuery.record;
 
-  // A queued deletion hides the record a moment before the screen closes.
   if (!test) {
-    const isLoading = resultQuery.isLoading || !deletion.isIdle;
-    return <QueryPage query={isLoading ? { isLoading } : combineQueries(resultQuery, testQuery)} />;
+    return (
+      <QueryPage
+        query={resultQuery.isLoading ? resultQuery : combineQueries(resultQuery, testQuery)}
+      />
+    );
   }
   return (
     <Page
       action={
-        <IconButton icon={Trash} label={t('common.delete')} onPress={() => setIsConfirming(true)} />
+        <DeleteRecordButton
+          collection="TestResult"
+          recordId={resultId}
+          title={t('personality.deleteTitle')}
+          message={t('personality.deleteMessage')}
+        />
       }
     >
       <ResultContent result={resultQuery.record} test={test} />
@@ -103,19 +106,6 @@ export function ResultScreen({ navigation, route }) {
         label={t('personality.retake')}
         variant="tonal"
         onPress={() => navigation.replace('PersonalityTest', { testId: test.id })}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        icon={Trash}
-        hue="danger"
-        title={t('personality.deleteTitle')}
-        message={t('personality.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate({ collection: 'TestResult', action: 'delete', recordId: resultId })
-        }
-        onClose={() => setIsConfirming(false)}
       />
     </Page>
   );

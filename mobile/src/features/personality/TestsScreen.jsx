@@ -8,10 +8,11 @@ import { StatusBadge } from '../../components/Badge';
 import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
 import { Footnote } from '../../components/Notice';
+import { QueryPage } from '../../components/QueryPage';
 import { SectionHeading } from '../../components/SurfaceCard';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
-import { QueryPage, SummaryCard } from '../exams';
+import { SummaryCard } from '../exams';
 
 const APPEARANCE_BY_ICON = {
   compass: { icon: Compass, hue: 'pink' },

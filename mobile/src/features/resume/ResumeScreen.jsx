@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { EditView, InputView, RewriteView, SourceView } from './ResumeViews';
 import { useResumeDraft } from './use-resume-draft';
 import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryPage } from '../../components/QueryPage';
 import { useSnackbar } from '../../components/Snackbar';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useEditMutation } from '../../data/use-edits';
 import { useRecord } from '../../data/use-records';
-import { DeleteRecordButton, RecordFallbackPage } from '../ai';
 
 const VIEWS = { input: InputView, source: SourceView, rewrite: RewriteView, edit: EditView };
 const RESULT_VIEWS = ['source', 'rewrite'];
@@ -108,6 +109,6 @@ export function ResumeScreen({ route }) {
   // The first record starts the draft, which no later snapshot or error may replace.
   const [savedResume, setSavedResume] = useState(null);
   if (!savedResume && query.record) setSavedResume(query.record);
-  if (resumeId && !savedResume) return <RecordFallbackPage query={query} />;
+  if (resumeId && !savedResume) return <QueryPage query={query} />;
   return <ResumeStudio savedResume={savedResume} />;
 }

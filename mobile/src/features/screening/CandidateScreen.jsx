@@ -8,16 +8,18 @@ import { StageBadge } from './StageBadge';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Column, Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryPage } from '../../components/QueryPage';
 import { Sheet } from '../../components/Sheet';
 import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
 import { useEditMutation } from '../../data/use-edits';
 import { useRecord } from '../../data/use-records';
 import { useOpenRoute } from '../../navigation/routes';
-import { AiLabel, AiStatusNotice, DeleteRecordButton, RecordFallbackPage } from '../ai';
+import { AiLabel, AiStatusNotice } from '../ai';
 import { KeywordCard, ScoreCard, ScorePartsCard } from '../resume';
 
 function ReviewCard({ review: { summary, highlights, questions } }) {
@@ -129,7 +131,7 @@ export function CandidateScreen({ route: { params } }) {
   const { t } = useTranslation();
   const query = useRecord('Candidate', params.candidateId, { withEncryptedFields: true });
   const candidate = query.record;
-  if (!candidate) return <RecordFallbackPage query={query} />;
+  if (!candidate) return <QueryPage query={query} />;
 
   const { analysis, review, aiStatus, isTrimmed } = candidate;
   const caption = t('resume.result.caption', {

@@ -11,11 +11,12 @@ import { StageBadge } from './StageBadge';
 import { Button } from '../../components/Button';
 import { ScoreArc } from '../../components/charts/ScoreArc';
 import { ChipFilter } from '../../components/Chip';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
+import { QueryPage } from '../../components/QueryPage';
 import { useRecord, useRecords } from '../../data/use-records';
 import { useOpenRoute } from '../../navigation/routes';
-import { DeleteRecordButton, RecordFallbackPage } from '../ai';
 
 function CandidateRow({ candidate }) {
   const { t } = useTranslation();
@@ -106,5 +107,5 @@ function Ranking({ job }) {
 
 export function ScreeningScreen({ route: { params } }) {
   const query = useRecord('ScreeningJob', params.jobId, { withEncryptedFields: true });
-  return query.record ? <Ranking job={query.record} /> : <RecordFallbackPage query={query} />;
+  return query.record ? <Ranking job={query.record} /> : <QueryPage query={query} />;
 }

@@ -3,8 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { usePostText } from './FeedList';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { HeroCard } from '../../components/HeroCard';
 import { Column } from '../../components/Layout';
 import { Footnote } from '../../components/Notice';
@@ -14,8 +16,6 @@ import { useProfile } from '../../data/use-profile';
 import { useRecord } from '../../data/use-records';
 import { useServices } from '../../services/context';
 import { SPACING } from '../../theme';
-import { DeleteRecordButton } from '../ai';
-import { usePostText } from './FeedList';
 
 const HEADING_PREFIX = '# ';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconHeading } from './IconHeading';
 import { TransactionDetails } from './TransactionSheet';
-import { usePartnerSync } from './use-partner-page';
+import { usePartnerRefresh } from './use-partner-page';
 import { useLastHandoff } from './use-payment';
 import { useWallets } from './use-wallets';
 import { useFormatAmount } from '../../components/AmountText';
@@ -75,7 +75,7 @@ export function PaymentResultScreen({ route }) {
   const [payment] = payments.records;
   const isLoading = isHandoffLoading || payments.isLoading;
   const isWaiting = Boolean(handoff) && !isLoading && !payment && result !== 'cancelled';
-  usePartnerSync({ walletId: handoff?.walletId }, isWaiting);
+  usePartnerRefresh({ walletId: handoff?.walletId }, isWaiting);
 
   return (
     <Page footer={<Button label={t('common.done')} onPress={() => openRoute('Wallet')} />}>

@@ -15,7 +15,8 @@ import { WalletScreen } from './WalletScreen';
 export { getGrantTitle, OCCASION_ICONS } from './appearance';
 export { IconHeading } from './IconHeading';
 export { ReferenceRow } from './ReferenceRow';
-export { usePartnerPage, usePartnerSync } from './use-partner-page';
+export { usePartnerPage, usePartnerRefresh } from './use-partner-page';
+export { useWallets } from './use-wallets';
 export { WalletHero } from './WalletHero';
 
 const roles = ['individual', 'admin'];

@@ -30,7 +30,7 @@ export function usePartnerPage({ getReturnPath, createLink, onReturn, onError })
  * or `{ batchId }`), in case a notification is late. The answer arrives through the listeners.
  * With `isDelayed`, the first request waits for one interval.
  */
-export function usePartnerSync(target, isWaiting, { isDelayed = false } = {}) {
+export function usePartnerRefresh(target, isWaiting, { isDelayed = false } = {}) {
   useCallableQuery('syncWithPartner', target, {
     enabled: isWaiting,
     refetchInterval: SYNC_INTERVAL_MS,
