@@ -15,8 +15,7 @@ import { SegmentedField } from '../../components/fields/SegmentedField';
 import { Column } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { ErrorNotice, Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
-import { ErrorView, QueryView } from '../../components/QueryView';
+import { QueryPage } from '../../components/QueryPage';
 import { useCallableMutation } from '../../data/use-callable';
 import { useRecord, useRecords } from '../../data/use-records';
 import { getGrantTitle, usePartnerRefresh } from '../wallet';
@@ -143,9 +142,5 @@ export function GrantBatchScreen({ route }) {
   // The call that created the batch may still be settling it.
   usePartnerRefresh({ batchId }, batch?.pendingCount > 0, { isDelayed: true });
   if (batch) return <BatchDetails key={batchId} batch={batch} />;
-  return (
-    <Page>
-      <QueryView query={query}>{() => <ErrorView error={{ code: 'not_found' }} />}</QueryView>
-    </Page>
-  );
+  return <QueryPage query={query} />;
 }
