@@ -13,7 +13,6 @@ import {
 } from '../../../../test/support/app';
 import { readDocuments, writeDocuments } from '../../../../test/support/emulator-data';
 
-
 let adviser;
 let user;
 let threadId;

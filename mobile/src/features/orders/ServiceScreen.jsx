@@ -15,6 +15,7 @@ import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryView } from '../../components/QueryView';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { useProfile } from '../../data/use-profile';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 
@@ -85,9 +86,12 @@ export function ServiceScreen({ route }) {
   const { t } = useTranslation();
   const { localizeText } = useFormat();
   const openRoute = useOpenRoute();
+  const { role } = useProfile();
   const query = useCatalogueService(route.params.serviceId);
   const { service } = query;
-  const footer = service && (
+  // An adviser cannot have a company to order for.
+  const canOrder = service && (role !== 'adviser' || service.audiences.includes('individual'));
+  const footer = canOrder && (
     <Row align="stretch">
       <Button
         label={t('orders.askAdviser')}
