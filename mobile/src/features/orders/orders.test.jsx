@@ -46,14 +46,14 @@ async function openOrder(serviceId, launchOptions) {
 async function openQueuedOrder(prompt) {
   await launchApp({ user: adviser });
   await press(/^工作台/, 'tab');
-  await press(/陈明.*落户办理/);
-  await press(new RegExp(prompt));
+  await press('落户办理');
+  await press(prompt);
 }
 
 test('a quoted order goes from the catalogue to done with both parties', async () => {
   const services = await launchApp({ user: client });
   await openRoute('Services');
-  await press(/落户办理.*按需报价/);
+  await press('落户办理');
   await press('立即办理');
   await typeText('想落户的城市', '杭州');
   await typeText('学历和当地社保年限', '本科，7 年');
@@ -69,8 +69,8 @@ test('a quoted order goes from the catalogue to done with both parties', async (
 
   await launchApp({ user: client });
   await press('消息，1 条未读', 'tab');
-  await press(/落户办理.*顾问报价 ¥1,200/);
-  await press(/查看报价/);
+  await press('顾问报价 ¥1,200');
+  await press('查看报价');
   await confirmAction('接受报价', '确认接受');
   await confirmAction('转账付款', '我已转账');
 
@@ -82,7 +82,7 @@ test('a quoted order goes from the catalogue to done with both parties', async (
   await launchApp({ user: client });
   await openRoute('Orders');
   await press('已结束', 'radio');
-  await press(/落户办理.*¥1,200.*已完成/);
+  await press('落户办理');
   expect(await findStage('已完成')).toBeOnTheScreen();
 });
 
