@@ -17,5 +17,5 @@ export function CitationList({ citations }) {
 }
 
 const styles = StyleSheet.create({
-  list: { columnGap: SPACING.sm },
+  list: { columnGap: SPACING.sm, rowGap: SPACING.xs },
 });
