@@ -7,7 +7,7 @@ import { stageFunctions } from './release/stage-functions.js';
 
 const BUNDLE_DIRECTORY = 'mobile/dist';
 const FUNCTIONS_DIRECTORY = 'dist/functions';
-const MAX_BUNDLE_MEGABYTES = 7.5;
+const MAX_BUNDLE_MEGABYTES = 7;
 
 rmSync(FUNCTIONS_DIRECTORY, { recursive: true, force: true });
 stageFunctions(FUNCTIONS_DIRECTORY);

@@ -10,7 +10,7 @@ const { companyId, walletId, sendGrant } = await createScenario();
 const grantId = await sendGrant(100_00);
 
 /** Runs `action` while the document at `path` has the wrong `fields`. */
-async function withCorruption(path, fields, action) {
+async function runWithCorruptedFields(path, fields, action) {
   const reference = db.doc(path);
   const original = (await reference.get()).data();
   await reference.update(fields);
@@ -36,7 +36,7 @@ test.each([
   ['by unspent grants is 10000, expected 9999', `BenefitGrant/${grantId}`, { spentFen: 1 }],
   ['sentCount by grants is 1, expected 0', `BenefitGrant/${grantId}`, { status: 'failed' }],
 ])('reports "%s"', async (finding, path, fields) => {
-  const violations = await withCorruption(path, fields, () => auditCompany(companyId));
+  const violations = await runWithCorruptedFields(path, fields, () => auditCompany(companyId));
   expect(violations.join('\n')).toContain(finding);
 });
 
@@ -45,6 +45,6 @@ test('the command succeeds on a sound database', async () => {
 });
 
 test('the command names the company and exits with 1 on a violation', async () => {
-  const run = withCorruption(`Wallet/${walletId}`, { balanceFen: 0 }, runCommand);
+  const run = runWithCorruptedFields(`Wallet/${walletId}`, { balanceFen: 0 }, runCommand);
   await expect(run).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining(companyId) });
 });

@@ -9,7 +9,7 @@ const MAX_WAGE_INDEX = 3;
 const INDEX_SCALE = 100_000_000;
 const YEAR_SCALE = 120_000;
 
-export function boundWageIndex(wageIndex) {
+export function clampWageIndex(wageIndex) {
   return Math.min(MAX_WAGE_INDEX, Math.max(MIN_WAGE_INDEX, wageIndex));
 }
 
@@ -24,21 +24,21 @@ export function getDivisorMonths({ firstDivisorAge, divisorMonths }, ageMonths) 
   return Math.round((twelfths * 10) / 12) / 10;
 }
 
-export function divideAccount(balanceFen, divisorMonths) {
+export function calculateAccountPension(balanceFen, divisorMonths) {
   return scaleFen(balanceFen, 10, Math.round(divisorMonths * 10));
 }
 
 /** Like `calculatePensionBenefit`, for a projected balance that may pass the input limit. */
 export function applyPensionFormula(input, pensionPolicy) {
   const { calculationBaseFen, contributionYears, accountBalanceFen, retirementAgeMonths } = input;
-  const wageIndex = boundWageIndex(input.wageIndex);
+  const wageIndex = clampWageIndex(input.wageIndex);
   const divisorMonths = getDivisorMonths(pensionPolicy, retirementAgeMonths);
   const basicPensionFen = scaleFen(
     calculationBaseFen,
     Math.round((1 + wageIndex) * INDEX_SCALE) * Math.round(contributionYears * YEAR_SCALE),
     2 * 100 * INDEX_SCALE * YEAR_SCALE,
   );
-  const accountPensionFen = divideAccount(accountBalanceFen, divisorMonths);
+  const accountPensionFen = calculateAccountPension(accountBalanceFen, divisorMonths);
   return { basicPensionFen, accountPensionFen, divisorMonths, wageIndex };
 }
 

@@ -1,6 +1,6 @@
 import { assertAmount, assertInteger, assertNumber } from './assertions.js';
 import { calculateFlexibleCost, clampBase } from './contributions.js';
-import { applyPensionFormula, describePensionPeriod, boundWageIndex } from './pension-benefit.js';
+import { applyPensionFormula, describePensionPeriod, clampWageIndex } from './pension-benefit.js';
 import { calculateRetirement } from './retirement.js';
 import { countCalendarMonths, joinMonth, splitDay } from '../core/days.js';
 import { applyRate, scaleFen } from '../core/money.js';
@@ -72,7 +72,7 @@ export function calculatePensionGap(input, policy) {
   const pensionPolicy = getNationalPolicy(policy, today).pension;
   const requestedBaseFen = getRequestedBase(input, cityPolicy);
   const baseFen = clampBase(requestedBaseFen, cityPolicy.insurances.pension);
-  const wageIndex = boundWageIndex(baseFen / cityPolicy.averageWageFen);
+  const wageIndex = clampWageIndex(baseFen / cityPolicy.averageWageFen);
   const monthlyDepositFen = applyRate(baseFen, pensionPolicy.accountRate);
   const transitional = calculateTransitionalPension(input, cityPolicy, wageIndex);
 

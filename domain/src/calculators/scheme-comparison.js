@@ -3,7 +3,7 @@ import { calculateFlexibleCost, calculateSocialInsurance, clampBase } from './co
 import {
   applyPensionFormula,
   describePensionPeriod,
-  divideAccount,
+  calculateAccountPension,
   getDivisorMonths,
 } from './pension-benefit.js';
 import { applyRate, scaleFen } from '../core/money.js';
@@ -54,7 +54,10 @@ export function compareSchemes(
   function calculateResidentScheme(kind, tierIndex) {
     const annualTierFen = rules.tiersFen[tierIndex];
     const subsidyFen = rules.subsidiesFen[tierIndex];
-    const accountPensionFen = divideAccount((annualTierFen + subsidyFen) * years, divisorMonths);
+    const accountPensionFen = calculateAccountPension(
+      (annualTierFen + subsidyFen) * years,
+      divisorMonths,
+    );
     return {
       kind,
       monthlyCostFen: scaleFen(annualTierFen + rules.medicalPremiumFen, 1, 12),

@@ -5,6 +5,3 @@ export const FORMAT_VERSION = 1;
 export const TERMS_VERSION = '2027-01-10';
 
 export const FUNCTIONS_REGION = 'asia-east2';
-
-/** URL scheme of the app's deep links. */
-export const APP_SCHEME = 'xincheng';

@@ -61,3 +61,7 @@ export function countCalendarMonths(start, end) {
   const endParts = splitDay(end);
   return (endParts.year - startParts.year) * 12 + endParts.month - startParts.month;
 }
+
+export function toChinaMonth(timestamp) {
+  return toChinaDay(timestamp).slice(0, 7);
+}

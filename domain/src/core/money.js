@@ -59,3 +59,7 @@ export function sumBy(items, getValue) {
   for (const item of items) total += getValue(item);
   return total;
 }
+
+export function sumAmounts(items) {
+  return sumBy(items, (item) => item.amountFen);
+}

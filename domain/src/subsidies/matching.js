@@ -15,7 +15,7 @@ export function isSubsidyOpen(state) {
 }
 
 /** Without `cityCode`, only a national programme is available. */
-export function isSubsidyAvailable(subsidy, { cityCode, audience }) {
+function isSubsidyAvailable(subsidy, { cityCode, audience }) {
   return subsidy.audiences.includes(audience) && (cityCode ?? '').startsWith(subsidy.regionPrefix);
 }
 

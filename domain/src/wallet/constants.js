@@ -36,20 +36,6 @@ export const WALLET_TXN_GROUP_BY_KIND = {
   merchant_refund: 'spending',
 };
 
-/** Why an event of the partner could not be applied. */
-export const RECONCILIATION_REASONS = [
-  'unknown_top_up',
-  'top_up_already_paid',
-  'unknown_grant',
-  'grant_not_sent',
-  'unknown_payment',
-  'allocation_mismatch',
-  'payment_exceeds_grant',
-  'refund_exceeds_payment',
-  'revoked_grant_spent',
-  'sequence_reused',
-];
-
 export const GRANT_NOTE_LENGTH = 40;
 export const DUPLICATE_GRANT_WINDOW_HOURS = 24;
 export const WALLET_INVITE_VALID_DAYS = 30;

@@ -28,7 +28,7 @@ function hasUniqueEmployees(recipients) {
   return new Set(recipients.map((recipient) => recipient.employeeId)).size === recipients.length;
 }
 
-export const grantRecipientsSchema = v.pipe(
+const grantRecipientsSchema = v.pipe(
   v.array(v.object({ employeeId: idSchema, amountFen: grantAmountSchema })),
   v.nonEmpty('validation.grantRecipientsEmpty'),
   v.maxLength(

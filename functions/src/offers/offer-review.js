@@ -3,6 +3,7 @@ import {
   isMissingTermCode,
   OFFER_RULES,
   OTHER_OFFER_CODE,
+  removeWhitespace,
 } from '@xincheng/domain';
 import * as v from 'valibot';
 
@@ -28,8 +29,6 @@ Reply as {"findings": [{"code", "quote", "explanation"}]}, with at most ${MAX_FI
     findings: v.array(v.object({ code: v.string(), quote: proseSchema, explanation: proseSchema })),
   }),
 };
-
-const removeWhitespace = (text) => text.replace(/\s/g, '');
 
 /** Keeps the findings that quote `text`. Their severity and citations come from the rule table. */
 export function toModelFlags(findings, { text, ruleFlags }) {

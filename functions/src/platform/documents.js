@@ -45,3 +45,10 @@ export async function deleteMatchingDocuments(query) {
   const snapshot = await query.select().get();
   await Promise.all(snapshot.docs.map((document) => db.recursiveDelete(document.ref)));
 }
+
+/** Reads the documents `ids` of `collection` in one request. A missing one is null. */
+export async function findRecords(collection, ids, transaction) {
+  if (ids.length === 0) return [];
+  const snapshots = await (transaction ?? db).getAll(...ids.map((id) => collection.doc(id)));
+  return snapshots.map(toRecord);
+}

@@ -13,11 +13,14 @@ const LABELLED_NAME_PATTERN =
 const LEADING_NAME_PATTERN =
   /^(?:\p{Script=Han}{2,4}(?![\p{L}:：])|[A-Z][a-z]+(?: [A-Z][a-z]+){1,2}$)/u;
 
-/** Returns the name that the resume states or starts with, else its file's name or first line. */
-function findCandidateName({ text, fileName }) {
+/** Returns the name that the resume states or starts with, else its file's name or part of `hash`. */
+function findCandidateName({ text, fileName }, hash) {
   const firstLine = assignSections(splitSentences(text))[0]?.text ?? text;
   const name = LABELLED_NAME_PATTERN.exec(text)?.[1] ?? LEADING_NAME_PATTERN.exec(firstLine)?.[0];
-  return truncateText(name ?? (fileName?.replace(/\.\w+$/, '') || firstLine), LIMITS.nameLength);
+  return truncateText(
+    name ?? (fileName?.replace(/\.\w+$/, '') || `#${hash.slice(0, 6)}`),
+    LIMITS.nameLength,
+  );
 }
 
 /** Returns `{ text, fileName }`, or `{ error }` for an unreadable file. */
@@ -40,7 +43,7 @@ function buildCandidate({ cipher, job, resume }) {
   const document = stampDocument({
     companyId: job.companyId,
     jobId: job.id,
-    name: findCandidateName(resume),
+    name: findCandidateName(resume, hash),
     score: analysis.score,
     matchedKeywords: analysis.keywords.filter(({ evidence }) => evidence).map(({ label }) => label),
     stage: 'new',

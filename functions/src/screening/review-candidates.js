@@ -1,4 +1,4 @@
-import { needsCandidateReview } from '@xincheng/domain';
+import { needsCandidateReview, removeWhitespace } from '@xincheng/domain';
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 
@@ -28,8 +28,6 @@ Reply as {"summary": string, "highlights": [{"quote": string, "comment": string}
     questions: v.array(proseSchema),
   }),
 };
-
-const removeWhitespace = (text) => text.replace(/\s/g, '');
 
 /** Drops each highlight whose quotation is not in the resume. */
 function verifyReview({ summary, highlights, questions }, resumeText) {

@@ -34,7 +34,9 @@ async function loadClientText(cipher, order) {
       .orderBy('createdAt', 'desc')
       .limit(MESSAGE_COUNT),
   );
+  // A co-admin's messages stay out: only the order's owner and its adviser are asked for consent.
   const lines = messages
+    .filter(({ senderId }) => [order.ownerId, order.advisorId].includes(senderId))
     .filter(({ text, attachment }) => text || attachment)
     .map(({ senderRole, text, attachment }) => `${senderRole}: ${text || `[${attachment.name}]`}`);
   const conversation = lines.reverse().join('\n').slice(-LIMITS.aiInputLength);

@@ -1,8 +1,8 @@
-import { sumBy } from '@xincheng/domain';
+import { sumAmounts } from '@xincheng/domain';
 
 import { describeGrantEntry, getEntryId, postEntries, toIncrements } from './ledger.js';
-import { batches, findRecords, grants, topUps, wallets, walletTxns } from './store.js';
-import { findRecord } from '../platform/documents.js';
+import { batches, grants, topUps, wallets, walletTxns } from './store.js';
+import { findRecord, findRecords } from '../platform/documents.js';
 
 // Each `post…` function checks one type of event against the stored records. It either writes the
 // event's effects and returns APPLIED, or writes nothing and returns why.
@@ -34,7 +34,7 @@ async function postTopUp(transaction, { event, now }) {
 function postSpending(transaction, { event, wallet, eventGrants, now }, { direction, walletTxn }) {
   const { transactionId, allocations, amountFen } = event;
   const hasRepeatedGrant = new Set(eventGrants.map((grant) => grant.id)).size < eventGrants.length;
-  if (hasRepeatedGrant || sumBy(allocations, (part) => part.amountFen) !== amountFen) {
+  if (hasRepeatedGrant || sumAmounts(allocations) !== amountFen) {
     return createConflict('allocation_mismatch');
   }
   const updatedGrants = eventGrants.map((grant, index) => ({

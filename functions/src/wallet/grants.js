@@ -1,14 +1,15 @@
 import { canReceiveGrant, LIMITS } from '@xincheng/domain';
 
-import { tryWithPartner } from './partner-errors.js';
+import { tryPartnerRequest } from './partner-errors.js';
 import { reserveGrants, reserveResentGrants } from './reserve-grants.js';
+import { describeEmployee, listRoster } from './roster.js';
 import { settleBatch } from './settle-grants.js';
-import { batches, describeEmployee, listRoster, requireCompanyRecord } from './store.js';
+import { batches, requireCompanyRecord } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { getRecord } from '../platform/documents.js';
 
 async function settleAndCount(context, batchId) {
-  await tryWithPartner(settleBatch(context, batchId));
+  await tryPartnerRequest(settleBatch(context, batchId));
   const batch = await getRecord(batches.doc(batchId));
   const { pendingCount, sentCount, failedCount, refundedCount } = batch;
   return { batchId, pendingCount, sentCount, failedCount, refundedCount };

@@ -10,21 +10,19 @@ import {
 import { createCsvFile, formatCsvIdentifier } from './csv-file.js';
 import { EXPORT_LABELS } from './export-labels.js';
 import { createEmptyWallet } from './ledger.js';
+import { describeEmployee, listRoster } from './roster.js';
 import {
   addHours,
-  describeEmployee,
   employees,
-  findRecords,
   invites,
   linkChanges,
-  listRoster,
   splitIntoChunks,
   stampAt,
   wallets,
 } from './store.js';
 import { consumeInviteAttempt, generateInviteCode, hashInviteCode } from '../company/index.js';
 import { getCompanyReference, requireCompanyAdmin } from '../platform/access.js';
-import { findRecord, listRecords } from '../platform/documents.js';
+import { findRecord, findRecords, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 // WalletInvite/{employeeId} holds an employee's one code: hashed for look-up, encrypted for export.

@@ -1,14 +1,13 @@
-import { FORMAT_VERSION, sumBy, WALLET_TXN_GROUP_BY_KIND } from '@xincheng/domain';
+import {
+  FORMAT_VERSION,
+  sumAmounts,
+  sumBy,
+  toChinaMonth,
+  WALLET_TXN_GROUP_BY_KIND,
+} from '@xincheng/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import {
-  benefitMonths,
-  ledgerEntries,
-  stampAt,
-  toChinaMonth,
-  wallets,
-  walletTxns,
-} from './store.js';
+import { benefitMonths, ledgerEntries, stampAt, wallets, walletTxns } from './store.js';
 import { getCompanyReference } from '../platform/access.js';
 
 // Every balance changes here, in the transaction that writes its ledger entries.
@@ -52,7 +51,7 @@ export function getEntryId(kind, sourceId) {
 function updateCompanyBalances(transaction, { companyId, entries, now }) {
   const sumChanges = (balanceName) => sumBy(entries, (entry) => getChangeFen(entry, balanceName));
   const listKind = (kind) => entries.filter((entry) => entry.kind === kind);
-  const sumKind = (kind) => sumBy(listKind(kind), (entry) => entry.amountFen);
+  const sumKind = (kind) => sumAmounts(listKind(kind));
   const month = toChinaMonth(now);
 
   transaction.update(getCompanyReference(companyId), {

@@ -4,7 +4,7 @@ import { logError } from '../platform/callable.js';
  * Awaits `work`, which calls the partner. Returns false when the partner gave no answer: the outcome
  * is then unknown, the stored state stays as it is, and recovery repeats the request.
  */
-export async function tryWithPartner(work) {
+export async function tryPartnerRequest(work) {
   try {
     await work;
     return true;

@@ -29,14 +29,14 @@ const REFUSAL_CODES = [
 ];
 
 /** Returns `user` on a server that loses the partner's answer to a grant or a revocation. */
-function dropAnswers(user) {
-  const dropAnswer = (methodName) => async (input) => {
+function dropPartnerResponses(user) {
+  const dropResponse = (methodName) => async (input) => {
     await server.paymentPartner[methodName](input);
     throw Object.assign(new Error('Answer dropped'), { code: 'wallet_partner_unavailable' });
   };
   return overridePartner(user, {
-    issueGrants: dropAnswer('issueGrants'),
-    revokeGrant: dropAnswer('revokeGrant'),
+    issueGrants: dropResponse('issueGrants'),
+    revokeGrant: dropResponse('revokeGrant'),
   });
 }
 
@@ -127,7 +127,7 @@ test.each(SEEDS)('the invariants hold after each random operation (seed %i)', as
   const { admin, companyId, employees, user } = scenario;
   await joinWallet(admin, user, { companyId, employeeId: employees[1].id, idLast4: '1234' });
   await assignAdviser(adviser, { companyId });
-  const unansweredAdmin = dropAnswers(admin);
+  const unansweredAdmin = dropPartnerResponses(admin);
   const operations = createOperations(scenario);
   await operations.sendGrants({ amountFen: 100_00, index: 1, caller: admin });
 

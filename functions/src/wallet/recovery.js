@@ -4,7 +4,6 @@ import { settleBatch } from './settle-grants.js';
 import {
   batches,
   eventReceipts,
-  findRecords,
   grants,
   reconciliationRecords,
   requireCompanyRecord,
@@ -16,7 +15,7 @@ import { resumeTopUp } from './top-ups.js';
 import { ensureAdviser } from '../advisers/index.js';
 import { getCompanyReference, requireOwnedRecord } from '../platform/access.js';
 import { logError } from '../platform/callable.js';
-import { findRecord, listRecords } from '../platform/documents.js';
+import { findRecord, findRecords, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 /** Each step has its own budget, so that a backlog in one cannot starve the next. */

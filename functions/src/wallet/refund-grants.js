@@ -1,10 +1,10 @@
-import { AppError, isGrantRefundable, sumBy } from '@xincheng/domain';
+import { AppError, isGrantRefundable, sumAmounts } from '@xincheng/domain';
 import pLimit from 'p-limit';
 
 import { receiveEvent } from './events.js';
-import { tryWithPartner } from './partner-errors.js';
-import { batches, findRecords, grants, requireCompanyRecord } from './store.js';
-import { getRecord, listRecords } from '../platform/documents.js';
+import { tryPartnerRequest } from './partner-errors.js';
+import { batches, grants, requireCompanyRecord } from './store.js';
+import { findRecords, getRecord, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 const REVOCATION_CONCURRENCY = 8;
@@ -35,7 +35,7 @@ async function completeRefunds(context, requestedGrants) {
   let isPartnerAnswering = true;
   await pLimit(REVOCATION_CONCURRENCY).map(requestedGrants, async (grant) => {
     if (!isPartnerAnswering || timeout.aborted) return;
-    if (!(await tryWithPartner(completeRefund(context, grant)))) isPartnerAnswering = false;
+    if (!(await tryPartnerRequest(completeRefund(context, grant)))) isPartnerAnswering = false;
   });
 }
 
@@ -86,7 +86,7 @@ export async function refundGrant(context, request) {
   const refundedGrants = targetGrants.filter((grant) => grant.status === 'refunded');
   return {
     refundedCount: refundedGrants.length,
-    refundedFen: sumBy(refundedGrants, (grant) => grant.amountFen),
+    refundedFen: sumAmounts(refundedGrants),
     spentCount: targetGrants.filter(isRefundRefused).length,
     pendingCount: targetGrants.filter(isRefundPending).length,
   };

@@ -1,21 +1,18 @@
 import { createHash } from 'node:crypto';
 
-import { AppError, canReceiveGrant, DUPLICATE_GRANT_WINDOW_HOURS, sumBy } from '@xincheng/domain';
+import {
+  AppError,
+  canReceiveGrant,
+  DUPLICATE_GRANT_WINDOW_HOURS,
+  sumAmounts,
+} from '@xincheng/domain';
 
 import { assertFundsAvailable, assertSameRequest } from './funds.js';
 import { postEntries } from './ledger.js';
-import {
-  addHours,
-  batches,
-  describeEmployee,
-  employees,
-  findRecords,
-  grants,
-  requireCompanyRecord,
-  stampAt,
-} from './store.js';
+import { describeEmployee } from './roster.js';
+import { addHours, batches, employees, grants, requireCompanyRecord, stampAt } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
-import { findRecord, listRecords } from '../platform/documents.js';
+import { findRecord, findRecords, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 // Zero-padded, so that the order of ids is the order of the request.
@@ -103,7 +100,7 @@ function createPendingGrant(transaction, { batch, recipient, index, now }) {
 
 /** Reserves the total and writes the batch with its pending grants. Returns the total. */
 function createBatch(transaction, { batchId, company, recipients, fields, now }) {
-  const totalFen = sumBy(recipients, (recipient) => recipient.amountFen);
+  const totalFen = sumAmounts(recipients);
   assertFundsAvailable(company, totalFen);
 
   const batch = {

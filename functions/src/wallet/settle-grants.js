@@ -1,14 +1,12 @@
-import { sumBy } from '@xincheng/domain';
+import { sumAmounts } from '@xincheng/domain';
 
 import { createEmptyWallet, describeGrantEntry, postEntries, toIncrements } from './ledger.js';
-import { batches, findRecords, grants, splitIntoChunks, wallets } from './store.js';
-import { listRecords } from '../platform/documents.js';
+import { batches, grants, splitIntoChunks, wallets } from './store.js';
+import { findRecords, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 /** Grants in one request to the partner and in one transaction. */
 const CHUNK_SIZE = 100;
-
-const sumAmounts = (records) => sumBy(records, (record) => record.amountFen);
 
 function confirmGrant(transaction, { grant, wallet, now }) {
   const { companyId, companyName, employeeName } = grant;

@@ -4,12 +4,11 @@ import { syncTopUp, syncWallet } from './events.js';
 import { assertFundsAvailable, assertSameRequest } from './funds.js';
 import { createInvite } from './invites.js';
 import { createEmptyWallet, getEntryId, postEntries } from './ledger.js';
+import { describeEmployee, listRoster } from './roster.js';
 import {
-  describeEmployee,
   employees,
   eventReceipts,
   ledgerEntries,
-  listRoster,
   reconciliationRecords,
   stampAt,
   wallets,

@@ -1,8 +1,9 @@
-import { splitDay, sumBy, toChinaDay } from '@xincheng/domain';
+import { splitDay, sumBy, toChinaDay, toChinaMonth } from '@xincheng/domain';
 
 import { createCsvFile, formatCsvIdentifier } from './csv-file.js';
 import { EXPORT_LABELS } from './export-labels.js';
-import { benefitMonths, compareByDepartmentAndName, ledgerEntries, toChinaMonth } from './store.js';
+import { compareByDepartmentAndName } from './roster.js';
+import { benefitMonths, ledgerEntries } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';

@@ -1,5 +1,5 @@
 import { definePhrases, listStatements } from './match.js';
-import { sumBy } from '../../core/money.js';
+import { sumAmounts } from '../../core/money.js';
 
 const AMOUNT_PATTERN =
   /(?<![\d.a-z-]|\d:)(\d{1,7}(?:\.\d{1,2})?)(?:元?[-~至到]\d{1,7})?(?![\d.:%个年天日号人名次倍薪分周岁]|月(?!薪)|小时)(元?)/g;
@@ -119,7 +119,6 @@ function findDailyWage(amounts) {
 function findMonthlyWage(amounts) {
   const monthly = amounts.filter(({ period }) => period === 'month');
   const listKind = (kind) => monthly.filter((amount) => amount.kind === kind);
-  const sumAmounts = (items) => sumBy(items, ({ amountFen }) => amountFen);
   const [total] = listKind('total');
   const [base] = listKind('base');
   const baseFen = base?.amountFen;

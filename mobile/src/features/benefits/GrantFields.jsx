@@ -15,7 +15,7 @@ import { SurfaceCard } from '../../components/SurfaceCard';
 import { OCCASION_ICONS } from '../wallet';
 
 const MODES = ['same', 'each'];
-const USUAL_AMOUNTS_FEN = [100_00, 200_00, 500_00, 1000_00];
+const PRESET_AMOUNTS_FEN = [100_00, 200_00, 500_00, 1000_00];
 
 /** The occasion and the amount of a grant. */
 export function GrantFields({ form, mode, onChangeMode }) {
@@ -62,7 +62,7 @@ export function GrantFields({ form, mode, onChangeMode }) {
             form={form}
             name="amountFen"
             as={AmountChips}
-            amountsFen={USUAL_AMOUNTS_FEN}
+            amountsFen={PRESET_AMOUNTS_FEN}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { toChinaDay } from '@xincheng/domain';
+import { toChinaMonth } from '@xincheng/domain';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ function BatchList({ companyId, navigation }) {
     <ListPage
       action={<MaskButton />}
       list={batches}
-      getGroupKey={(batch) => toChinaDay(batch.createdAt).slice(0, 7)}
+      getGroupKey={(batch) => toChinaMonth(batch.createdAt)}
       renderGroupHeader={(month) => <SectionHeading title={formatMonth(month)} variant="strong" />}
       renderRow={(batch) => <BatchRow batch={batch} />}
       empty={{

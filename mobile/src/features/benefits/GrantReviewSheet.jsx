@@ -1,4 +1,4 @@
-import { sumBy } from '@xincheng/domain';
+import { sumAmounts } from '@xincheng/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,8 +12,6 @@ import { Sheet } from '../../components/Sheet';
 import { useIsOnline } from '../../data/connection';
 import { useFormat } from '../../i18n/use-format';
 import { getGrantTitle } from '../wallet';
-
-const sumAmounts = (request) => sumBy(request.recipients, ({ amountFen }) => amountFen);
 
 /** The admin confirms these amounts, so they are never masked. */
 function useFormatReviewedAmount() {
@@ -35,7 +33,7 @@ function ReviewDetails({ request, availableFen }) {
   const { t } = useTranslation();
   const formatAmount = useFormatReviewedAmount();
   const { recipients } = request;
-  const totalFen = sumAmounts(request);
+  const totalFen = sumAmounts(request.recipients);
   const amountsFen = recipients.map(({ amountFen }) => amountFen);
   const amountRange = new Set([Math.min(...amountsFen), Math.max(...amountsFen)]);
   return (
@@ -68,7 +66,8 @@ function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRec
   const { formatError, formatTimestamp } = useFormat();
   const formatAmount = useFormatReviewedAmount();
   const { error, unconfirmedGrant, isPending, hasBatch, canDiscard, submit, discard } = submission;
-  const shortfallFen = availableFen === undefined ? 0 : sumAmounts(request) - availableFen;
+  const shortfallFen =
+    availableFen === undefined ? 0 : sumAmounts(request.recipients) - availableFen;
 
   if (unconfirmedGrant && !isPending) {
     const key = hasBatch ? 'accepted' : 'unknown';

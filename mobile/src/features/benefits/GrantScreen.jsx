@@ -75,7 +75,7 @@ function GrantForm({ company, recipients, navigation }) {
   const { t } = useTranslation();
   const { form, values, totalFen, changeMode } = useGrantForm(recipients);
   const { isDirty, isSubmitted, errors } = form.formState;
-  const { discardSheet, leaveScreen } = useDiscardGuard(isDirty);
+  const { discardSheet, leaveScreen } = useDiscardGuard(isDirty || recipients.length > 1);
   const [review, setReview] = useState(null);
   const submission = useGrantSubmission(company.id, (batchId) => {
     setReview(null);

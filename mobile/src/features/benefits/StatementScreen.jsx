@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { addMonthsToDay, toChinaDay } from '@xincheng/domain';
+import { addMonthsToDay, toChinaMonth } from '@xincheng/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
@@ -69,7 +69,7 @@ function MonthlyStatement({ company }) {
   const { t, i18n } = useTranslation();
   const { files } = useServices();
   const callFunction = useCallFunction();
-  const [currentMonth] = useState(() => toChinaDay(new Date().toISOString()).slice(0, 7));
+  const [currentMonth] = useState(() => toChinaMonth(new Date().toISOString()));
   const [month, setMonth] = useState(currentMonth);
   const input = { companyId: company.id, month };
   const query = useCallableQuery('getBenefitStatement', input, { gcTime: 0 });

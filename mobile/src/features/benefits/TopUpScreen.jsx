@@ -22,7 +22,7 @@ import { useOpenRoute } from '../../navigation/routes';
 import { CompanyGate } from '../company';
 
 const FORM_SCHEMA = v.object({ amountFen: topUpAmountSchema });
-const USUAL_AMOUNTS_FEN = [1000_00, 5000_00, 10_000_00, 50_000_00];
+const PRESET_AMOUNTS_FEN = [1000_00, 5000_00, 10_000_00, 50_000_00];
 const STATUS_HUES = { open: 'warning', paid: 'success', expired: 'neutral' };
 
 function TopUpRow({ topUp }) {
@@ -83,7 +83,7 @@ function TopUpForm({ company, initialAmountFen }) {
           label={t('benefits.topUp.amount')}
           hint={t('benefits.topUp.hint')}
         />
-        <BoundField form={form} name="amountFen" as={AmountChips} amountsFen={USUAL_AMOUNTS_FEN} />
+        <BoundField form={form} name="amountFen" as={AmountChips} amountsFen={PRESET_AMOUNTS_FEN} />
       </SurfaceCard>
       {company.fundedFen > 0 && (
         <RowGroup>

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { combineQueries, selectRecord, useCertificates, usePaperDraft } from './use-exams';
+import { useCertificates, usePaperDraft } from './use-exams';
 import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/Badge';
 import { SegmentedField } from '../../components/fields/SegmentedField';
@@ -14,6 +14,7 @@ import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryView } from '../../components/QueryView';
 import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
+import { combineQueries, selectRecord } from '../../data/query-state';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { useEntitlements, useFormatPrice, usePapers } from '../purchases';

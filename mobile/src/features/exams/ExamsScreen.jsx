@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AttemptRow } from './AttemptRow';
 import { SummaryCard } from './SummaryCard';
-import { combineQueries, useAttempts, useCertificates } from './use-exams';
+import { useAttempts, useCertificates } from './use-exams';
 import { TextButton } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { EmptyView, QueryView } from '../../components/QueryView';
 import { RowGroup, SectionHeading } from '../../components/SurfaceCard';
+import { combineQueries } from '../../data/query-state';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { usePapers } from '../purchases';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AttemptScore } from './AttemptRow';
 import { QuestionReview } from './QuestionReview';
-import { combineQueries, useCertificates } from './use-exams';
+import { useCertificates } from './use-exams';
 import { AppText } from '../../components/AppText';
 import { MeterBar } from '../../components/charts/Bars';
 import { SegmentedField } from '../../components/fields/SegmentedField';
@@ -13,6 +13,7 @@ import { Column, Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { QueryPage } from '../../components/QueryPage';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { combineQueries } from '../../data/query-state';
 import { useCallableQuery } from '../../data/use-callable';
 import { useRecord } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';

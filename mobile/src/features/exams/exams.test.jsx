@@ -14,7 +14,7 @@ async function answerTwoQuestions() {
   await press(/6 个月/, 'radio');
 }
 
-async function handInPaper() {
+async function submitPaper() {
   await press('答题卡');
   await press('交卷');
 }
@@ -29,14 +29,14 @@ test('an unfinished attempt survives a restart', async () => {
 
 test('a submitted attempt shows its score and explains a wrong answer', async () => {
   await answerTwoQuestions();
-  await handInPaper();
+  await submitPaper();
   expect(await screen.findByText(/试用期以两个月为限/)).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: '5 分, 未合格' })).toBeOnTheScreen();
 });
 
 test('a submitted attempt is in the history', async () => {
   await answerTwoQuestions();
-  await handInPaper();
+  await submitPaper();
   await screen.findByText('考点掌握');
   await openRoute('ExamHistory');
   expect(await screen.findByRole('button', { name: /答对 1\/20 题/ })).toBeOnTheScreen();
@@ -45,7 +45,7 @@ test('a submitted attempt is in the history', async () => {
 test('handing in while offline is refused and keeps the answers', async () => {
   await answerTwoQuestions();
   await setOnline(false);
-  await handInPaper();
+  await submitPaper();
   expect(await screen.findByText('需要联网，请连接网络后重试。')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '第 2 题，已作答' })).toBeOnTheScreen();
 });

@@ -13,7 +13,6 @@ import { ResultScreen } from './ResultScreen';
 export { QuestionButtons, QuestionStep } from './QuestionStep';
 export { SummaryCard } from './SummaryCard';
 export { useAnswerDraft } from './use-answer-draft';
-export { combineQueries, selectRecord } from './use-exams';
 
 export const examsFeature = {
   translations: { zh, en },

@@ -9,9 +9,11 @@ import { Column, Row } from '../../components/Layout';
 import { MaskButton } from '../../components/MaskButton';
 import { Page } from '../../components/Page';
 import { NavigationButton } from '../../components/PageFrame';
+import { RowGroup } from '../../components/SurfaceCard';
 import { TileRow } from '../../components/TileRow';
 import { useProfile } from '../../data/use-profile';
-import { useOpenRoute } from '../../navigation/routes';
+import { useOpenRoute, useRoutes } from '../../navigation/routes';
+import { RouteRow } from '../../navigation/SectionRows';
 import { SECTIONS } from '../../navigation/sections';
 
 function getTimeOfDay() {
@@ -45,6 +47,7 @@ export function HomeScreen() {
   const openRoute = useOpenRoute();
   // Without a wallet, the main card already shows the retirement countdown.
   const hasWallet = useWallets().records.length > 0;
+  const workspaceRoute = useRoutes().find((route) => route.name === 'Workspace');
   const tiles = SECTIONS.map(({ id, hubName, icon, hue }) => ({
     label: t(`home.tiles.${id}`),
     icon,
@@ -55,6 +58,11 @@ export function HomeScreen() {
     <Page header={<HomeHeader />}>
       <WalletHero fallback={<RetirementHero />} />
       <TileRow tiles={tiles} />
+      {workspaceRoute && (
+        <RowGroup>
+          <RouteRow route={workspaceRoute} />
+        </RowGroup>
+      )}
       <CalculatorSummary hasRetirementRow={hasWallet} />
       <AdviserRow />
     </Page>

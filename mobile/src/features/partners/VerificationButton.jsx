@@ -19,6 +19,7 @@ export function VerificationButton({ check }) {
     'Service',
     PARTNER_VERIFICATION_SERVICE_ID,
   );
+  const { record: placedOrder } = useRecord('ServiceOrder', check.orderId);
   const edit = useEditMutation();
   const order = useCallableMutation('createOrder', {
     onSuccess(_, { orderId }) {
@@ -32,7 +33,7 @@ export function VerificationButton({ check }) {
     },
   });
 
-  if (check.orderId) {
+  if (check.orderId && placedOrder?.status !== 'cancelled') {
     const openOrder = () => openRoute('Order', { orderId: check.orderId });
     return <Button variant="tonal" label={t('partners.verify.view')} onPress={openOrder} />;
   }
@@ -42,7 +43,8 @@ export function VerificationButton({ check }) {
       .lines.filter(({ answer }) => answer === 'found')
       .map(({ id }) => t(`partners.items.${id}.title`));
     order.mutate({
-      orderId: `partner-${check.id}`,
+      // The id repeats for a repeated tap, and changes after a cancelled order.
+      orderId: `partner-${check.id}${placedOrder ? `-${Date.parse(placedOrder.createdAt)}` : ''}`,
       serviceId: service.id,
       companyId: check.companyId,
       shownPriceFen: service.priceFen,

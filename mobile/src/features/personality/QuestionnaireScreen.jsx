@@ -6,9 +6,10 @@ import { usePersonalityTests, useTestDraft } from './use-personality';
 import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryPage } from '../../components/QueryPage';
+import { selectRecord } from '../../data/query-state';
 import { useEditMutation } from '../../data/use-edits';
 import { useFormat } from '../../i18n/use-format';
-import { QuestionButtons, QuestionStep, selectRecord } from '../exams';
+import { QuestionButtons, QuestionStep } from '../exams';
 
 // Long enough to see the choice marked before the next question replaces it.
 const ADVANCE_DELAY_MS = 250;

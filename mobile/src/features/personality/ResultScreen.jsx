@@ -15,8 +15,8 @@ import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryPage } from '../../components/QueryPage';
 import { DividedList, SurfaceCard } from '../../components/SurfaceCard';
+import { combineQueries, selectRecord } from '../../data/query-state';
 import { useFormat } from '../../i18n/use-format';
-import { combineQueries, selectRecord } from '../exams';
 
 // A longer name can have a word that overflows a small phone at display size.
 const MAX_DISPLAY_LENGTH = 10;

@@ -54,9 +54,7 @@ function Ranking({ job }) {
     rank: list.records.findIndex(({ score }) => score === candidate.score) + 1,
   }));
   const shownCandidates = candidates.filter((item) => stage === 'all' || item.stage === stage);
-  const delegableCandidates = candidates.filter(
-    (item) => item.stage !== 'rejected' && !item.orderId,
-  );
+  const delegableCandidates = candidates.filter((item) => item.stage !== 'rejected');
   const stageOptions = [
     { value: 'all', label: t('common.all') },
     ...CANDIDATE_STAGES.map((value) => ({ value, label: t(`screening.stages.${value}`) })),

@@ -16,7 +16,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 
-export const TOPIC_STYLES = {
+const TOPIC_STYLES = {
   startup: { icon: Rocket, hue: 'pink' },
   subsidy: { icon: HandCoins, hue: 'accent' },
   employment: { icon: Users, hue: 'info' },
@@ -29,12 +29,12 @@ const FEED_QUERY = { collection: 'FeedPost', orderBy: ['createdAt', 'desc'] };
 export function usePostText(post) {
   const { t } = useTranslation();
   const { formatTimestamp, localizeText } = useFormat();
-  const localize = (text) => localizeText(text) || text.zh;
+  const localizeWithFallback = (text) => localizeText(text) || text.zh;
   const date = post.isPending ? t('common.pendingSync') : formatTimestamp(post.createdAt);
   return {
-    title: localize(post.title),
-    summary: localize(post.summary),
-    body: localize(post.body),
+    title: localizeWithFallback(post.title),
+    summary: localizeWithFallback(post.summary),
+    body: localizeWithFallback(post.body),
     caption: `${t(`subsidies.feed.topics.${post.topic}`)} · ${post.kind === 'guide' ? t('subsidies.feed.guide') : date}`,
   };
 }

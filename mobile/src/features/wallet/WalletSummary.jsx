@@ -1,4 +1,4 @@
-import { ONLINE_PAYMENT_CATEGORIES, sumBy } from '@xincheng/domain';
+import { ONLINE_PAYMENT_CATEGORIES, sumAmounts } from '@xincheng/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { TileRow } from '../../components/TileRow';
 function WalletNotices({ wallet }) {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
-  const pendingFen = sumBy(usePendingGrants(wallet.id), (grant) => grant.amountFen);
+  const pendingFen = sumAmounts(usePendingGrants(wallet.id));
   const hasLeft = useHasLeftCompany(wallet.id);
   return (
     <>

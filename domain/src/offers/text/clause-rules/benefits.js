@@ -2,9 +2,9 @@ import { definePhrases } from '../match.js';
 import {
   AFTER_PROBATION,
   AFTER_SERVICE,
-  inEitherOrder,
+  listPhraseOrders,
   isPastFirstMonth,
-  refuse,
+  createRefusalPattern,
 } from './vocabulary.js';
 
 const INSURANCE = '(?:社保|社会保险|[五三六5]险|养老保险|(?<=[上交买])保险)';
@@ -43,8 +43,8 @@ export const BENEFIT_RULES = [
   {
     code: 'social_insurance_delayed',
     phrases: definePhrases(
-      `(?:试用期?|[前头][2-9]个月)[^,]{0,8}?,?(?:EMPLOYER)?暂?(?:(?:${refuse(ENROLL)}|无|没有|不含)[^,]{0,6}${INSURANCE}|${refuse('参保')})`,
-      `${INSURANCE}[^,]{0,4}试用期[内间]?暂?${refuse(ENROLL)}`,
+      `(?:试用期?|[前头][2-9]个月)[^,]{0,8}?,?(?:EMPLOYER)?暂?(?:(?:${createRefusalPattern(ENROLL)}|无|没有|不含)[^,]{0,6}${INSURANCE}|${createRefusalPattern('参保')})`,
+      `${INSURANCE}[^,]{0,4}试用期[内间]?暂?${createRefusalPattern(ENROLL)}`,
       `${AFTER_PROBATION}(?:即|可|才|方|再){0,2}${INSURANCE}|${INSURANCE}(?:一金)?[:(]${AFTER_PROBATION}`,
       ...listDelayPhrases(`(?:${INSURANCE}|参保)`),
       `(?:${AFTER_PROBATION}|${AFTER_SERVICE})${NOT_AT_START}{0,8}参保`,
@@ -57,12 +57,12 @@ export const BENEFIT_RULES = [
   {
     code: 'social_insurance_waived',
     phrases: definePhrases(
-      `(?:放弃|${refuse(ENROLL)})[^,]{0,10}${INSURANCE}|(?:${NONE}|(?:岗位|职位|待遇|福利)不含)${INSURANCE}(?!记录|转移|欠)|(?:放弃|${refuse('')})参保`,
+      `(?:放弃|${createRefusalPattern(ENROLL)})[^,]{0,10}${INSURANCE}|(?:${NONE}|(?:岗位|职位|待遇|福利)不含)${INSURANCE}(?!记录|转移|欠)|(?:放弃|${createRefusalPattern('')})参保`,
       `${INSURANCE}~,?[^,不无]{0,4}(?:${CASH}|${SELF_PAID})`,
-      `${INSURANCE}[^,]{0,8}(?::${NONE}|${refuse('[缴交买]')}|全部由EMPLOYEE|由EMPLOYEE全额)`,
+      `${INSURANCE}[^,]{0,8}(?::${NONE}|${createRefusalPattern('[缴交买]')}|全部由EMPLOYEE|由EMPLOYEE全额)`,
       `(?:代替|替代|抵作?|取代|换取)~${INSURANCE}|${SELF_PAID}~${INSURANCE}`,
       `(?:工资|薪[资酬]?)中?已(?:包含|含)~${INSURANCE}(?:补贴|补助)`,
-      ...inEitherOrder(`${INSURANCE}补[贴助]`, SELF_PAID),
+      ...listPhraseOrders(`${INSURANCE}补[贴助]`, SELF_PAID),
     ),
     exception:
       /个人(?:应|需)?(?:缴纳?|承担|负担)?的?部分|非全日制|退休返聘|离职后|入职前|实习|工伤保险[^,]{0,12}不缴/,
@@ -71,9 +71,9 @@ export const BENEFIT_RULES = [
   {
     code: 'housing_fund_missing',
     phrases: definePhrases(
-      `(?:${NONE}|${refuse(ENROLL)})(?:[^,补]{0,6}[和及与、或])?${ENROLL}?(?:住房)?公积金`,
-      `(?:${NONE}|${refuse(ENROLL)})${ENROLL}?[五5]险[一1]金|(?:[五5]险|社保)(?:[无没]有?|不含)一?金`,
-      `${FUND}(?::${NONE}|[^,]{0,3}${refuse(ENROLL)}|~(?:${CASH}|${SELF_PAID}))`,
+      `(?:${NONE}|${createRefusalPattern(ENROLL)})(?:[^,补]{0,6}[和及与、或])?${ENROLL}?(?:住房)?公积金`,
+      `(?:${NONE}|${createRefusalPattern(ENROLL)})${ENROLL}?[五5]险[一1]金|(?:[五5]险|社保)(?:[无没]有?|不含)一?金`,
+      `${FUND}(?::${NONE}|[^,]{0,3}${createRefusalPattern(ENROLL)}|~(?:${CASH}|${SELF_PAID}))`,
       ...listDelayPhrases(`(?:${FUND}|[五六]险一金)`),
     ),
     exception: new RegExp(
@@ -94,7 +94,7 @@ export const BENEFIT_RULES = [
     phrases: definePhrases(
       `${LEAVE}[^,\\d]{0,8}NUMBER个?(?:天|工作日|日)`,
       `NUMBER个?(?:天|工作日)的?${LEAVE}`,
-      `(?:${NONE}|${refuse('(?:享[受有]|设|提供|安排)')})${LEAVE}|${LEAVE}:${NONE}`,
+      `(?:${NONE}|${createRefusalPattern('(?:享[受有]|设|提供|安排)')})${LEAVE}|${LEAVE}:${NONE}`,
       `满(?:[2-9]|1\\d)年后?,?[才方][^,]{0,4}${LEAVE}`,
     ),
     exception: /折算/,

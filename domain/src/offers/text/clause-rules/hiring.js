@@ -3,9 +3,9 @@ import {
   AFTER_PROBATION,
   AFTER_SERVICE,
   DISMISS,
-  inEitherOrder,
+  listPhraseOrders,
   isPastFirstMonth,
-  refuse,
+  createRefusalPattern,
 } from './vocabulary.js';
 
 const SIGN = '(?:签订?|签署|订立)';
@@ -40,7 +40,7 @@ export const HIRING_RULES = [
       '试用期[^,]{0,10}?,?(?:该期间|此期间)?(?:不|未)(?:计入|包含|包括|算|含|计算|纳入|在|属于|作为|计)[^,]{0,8}(?:合同|聘用|聘期)',
       '合同[^,]{0,14}?,?\\(?不(?:含|包含|包括|计)[^,]{0,6}试用期',
       '试用期?(?:劳动)?(?:合同|协议)(?!期限?内)|试用期~合同期限?[之以]外|试用期(?:另[计算]|单独(?:计算|签))',
-      ...inEitherOrder(AFTER_PROBATION, '合同期限?(?:才|再|方|正式|另行){0,2}(?:起算|开始)'),
+      ...listPhraseOrders(AFTER_PROBATION, '合同期限?(?:才|再|方|正式|另行){0,2}(?:起算|开始)'),
       `合同期限?~${AFTER_PROBATION}~(?:起算|计算|开始)|${AFTER_PROBATION}~(?:起算|计算)~合同期`,
       '合同期限?(?:自|从)转正|合同~,?(?:[仅只](?:约定|包含|覆盖|适用于?|为|签)|(?:全部|全程|均|即)(?:为|是))了?试用期',
     ),
@@ -66,7 +66,7 @@ export const HIRING_RULES = [
       `${AFTER_SERVICE}[^,\\d续]{0,8}合同的?${SIGN}`,
       `合同[^,\\d]{0,8}?(?:${AFTER_PROBATION}|${AFTER_SERVICE})[^,续]{0,6}${SIGN}`,
       `合同[^,\\d]{0,6}?入职后?DURATION[之以]?内[^,续]{0,4}${SIGN}`,
-      `${refuse(SIGN)}(?:任何|书面|正式|纸质|劳动|的){0,4}合同|合同[^,]{0,4}暂?不签`,
+      `${createRefusalPattern(SIGN)}(?:任何|书面|正式|纸质|劳动|的){0,4}合同|合同[^,]{0,4}暂?不签`,
       '口头(?:约定|协议)(?:为准|即可)|[仅只][作做有]?口头|[无没]有?(?:书面|劳动){1,2}合同',
     ),
     exception:

@@ -1,11 +1,11 @@
 import { definePhrases, toDays, toMonths } from '../match.js';
-import { DISMISS, inEitherOrder, refuse, RESIGN } from './vocabulary.js';
+import { DISMISS, listPhraseOrders, createRefusalPattern, RESIGN } from './vocabulary.js';
 
 const FAMILY = '(?:结婚|怀孕|生育|生子|生孩子|生小孩|要孩子|婚育|备孕)';
 const APPROVAL = '(?:批准|同意|审批|许可)';
 const TARGET = '(?:业绩|指标|任务|目标|kpi|销售额|考核|开单)';
 const INJURY = '(?:工伤|伤亡|受伤|负伤|事故|伤害|职业病|伤残|意外|猝死|生死|人身安全)';
-const DISCLAIM = `(?:概不负责|免责|${refuse('(?:承担|负|赔)')})`;
+const DISCLAIM = `(?:概不负责|免责|${createRefusalPattern('(?:承担|负|赔)')})`;
 const PROBATION_NOTICE_DAYS = 3;
 
 const SERVICE_PERIOD_BENEFIT =
@@ -49,7 +49,7 @@ export const LEAVING_RULES = [
   {
     code: 'non_compete_overbroad',
     phrases: definePhrases(
-      ...inEitherOrder(
+      ...listPhraseOrders(
         '(?:(?:所有|全体|全部|任何|每[位名])(?:员工|岗位|人员)|全员|不分(?:岗位|职级))',
         '竞业',
       ),
@@ -112,7 +112,7 @@ export const LEAVING_RULES = [
       `${INJURY}.{0,24}?(?:自负|自理|自担|概不负责|(?:自行|自己|本人|个人)(?:承担|负责)|与EMPLOYER无关|EMPLOYER(?:一律|均|概|对此){0,2}${DISCLAIM})`,
       `EMPLOYER[^,]{0,8}${INJURY}[^,]{0,6}${DISCLAIM}|EMPLOYER(?:对[^,]{0,10})?(?:${DISCLAIM}|免除)[^,]{0,10}(?:${INJURY}|法定责任)`,
       `放弃~(?:工伤|仲裁|诉讼|起诉|索赔|经济补偿)|EMPLOYEE(?:不得|承诺不|保证不)[^,]{0,10}(?:仲裁|诉讼|起诉|工伤认定)`,
-      `(?:无论|不论|不管|任何)[^,]{0,4}(?:原因|情形|情况).{0,16}${refuse('(?:支付|给予?)')}(?:任何)?(?:经济补偿|赔偿)`,
+      `(?:无论|不论|不管|任何)[^,]{0,4}(?:原因|情形|情况).{0,16}${createRefusalPattern('(?:支付|给予?)')}(?:任何)?(?:经济补偿|赔偿)`,
     ),
     exception: /非因?工|私[人自]|醉酒|吸毒|自残|故意犯罪|(?:不得|不会)[^,]{0,10}(?:约定|要求|免除)/,
   },

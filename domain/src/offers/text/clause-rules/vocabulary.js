@@ -10,13 +10,13 @@ export const AFTER_SERVICE =
   '(?:(?:入职|工作|在职|到岗|上班|试用|做|干|满)满?DURATION(?:[之以]?后|起|,|方|才|再|的|可)|第(?<ordinal>[2-9]|1\\d)个月(?:起|开始)?)';
 
 /** A refusal of `verbs`, with its adverbs and its object: 暂不为乙方统一缴纳. */
-export function refuse(verbs) {
+export function createRefusalPattern(verbs) {
   const adverbs = '(?:再|予以?|会|另行?|额外|单独|统一|负责|需要?|须|用|要求|必){0,3}';
   return `(?:不|无[需须权])${adverbs}(?:[为给替向与和][^,]{0,5}?)?${adverbs}${verbs}`;
 }
 
 /** The two orders of two phrases within a sentence. */
-export function inEitherOrder(first, second) {
+export function listPhraseOrders(first, second) {
   return [`${first}…${second}`, `${second}…${first}`];
 }
 
