@@ -19,7 +19,10 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     associatedDomains: universalLink ? [`applinks:${new URL(universalLink).host}`] : [],
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: ['weixin', 'weixinULAPI', 'weixinURLParamsAPI'],
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -17,7 +17,13 @@ export const AESEncryptionKey = {
   import: async (text, encoding) => wrapKey(Buffer.from(text, encoding)),
 };
 
-export const AESSealedData = { fromCombined: (base64) => wrapData(Buffer.from(base64, 'base64')) };
+export const AESSealedData = {
+  fromCombined(bytes) {
+    if (!ArrayBuffer.isView(bytes))
+      throw new TypeError('Android takes combined data only as bytes');
+    return wrapData(Buffer.from(bytes));
+  },
+};
 
 export async function digestStringAsync(algorithm, text) {
   return createHash(algorithm).update(text).digest('hex');

@@ -25,8 +25,7 @@ export function ListPage({
 }) {
   const styles = useStyles();
   const route = useCurrentRoute();
-  const hasFooter = Boolean(frameProps.footer);
-  const contentStyle = useContentStyle(hasFooter);
+  const contentStyle = useContentStyle(Boolean(frameProps.footer));
   const { records } = list;
 
   function renderItem({ item, index }) {
@@ -52,7 +51,7 @@ export function ListPage({
         data={records}
         keyExtractor={(record) => record.id}
         renderItem={renderItem}
-        renderScrollComponent={(props) => <PageScrollView hasFooter={hasFooter} {...props} />}
+        renderScrollComponent={(props) => <PageScrollView {...props} />}
         onEndReached={list.loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -10,12 +10,14 @@ import { AppText } from './AppText';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS_BY_HUE = { danger: CircleAlert, warning: CircleAlert, success: CircleCheck };
 
 /** An inline banner. `action` is `{ label, onPress }`. */
 export function Notice({ hue = 'info', icon, title, message, action }) {
   const { tints } = useTheme();
+  useAnnouncement(hue === 'danger' && (title || message));
   return (
     <Row style={[styles.notice, { backgroundColor: tints[hue] }]}>
       <Icon icon={icon ?? ICONS_BY_HUE[hue] ?? Info} tone={hue} />
@@ -24,7 +26,7 @@ export function Notice({ hue = 'info', icon, title, message, action }) {
         isFlexible
         accessible
         role={hue === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
+        aria-live={hue === 'danger' ? 'off' : 'polite'}
       >
         {Boolean(title) && (
           <AppText variant="label" tone={hue}>

@@ -1,6 +1,7 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
+import { createContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,6 +12,8 @@ import { createStyleHook, SPACING, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Layout';
+
+export const FooterHeightContext = createContext(0);
 
 /** Opens the drawer on a root screen, and goes back on any other. */
 export function NavigationButton() {
@@ -55,7 +58,7 @@ export function useContentStyle(hasFooter) {
   };
 }
 
-function PageFooter({ children }) {
+function PageFooter({ onLayout, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -63,7 +66,11 @@ function PageFooter({ children }) {
     ? bottom + NAV_BAR_CLEARANCE
     : Math.max(bottom, SPACING.md);
   const paddingBottom = isKeyboardVisible ? SPACING.md : restingPadding;
-  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom }]} onLayout={onLayout}>
+      {children}
+    </View>
+  );
 }
 
 /**
@@ -73,13 +80,18 @@ function PageFooter({ children }) {
 export function PageFrame({ title, action, header, footer, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <KeyboardAvoidingView behavior="padding" enabled={Boolean(footer)} style={styles.page}>
       <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
         {header ?? <PageHeader title={title} action={action} />}
       </View>
-      {children}
-      {footer && <PageFooter>{footer}</PageFooter>}
+      <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      {footer && (
+        <PageFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </PageFooter>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, MOTION, RADII, SPACING, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { SheetScrollView } from './SheetScrollView';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 400;
@@ -107,9 +108,7 @@ function SheetPanel({ isOpen, title, footer, onClose, children }) {
           </View>
         </GestureDetector>
         <FreezableContent isFrozen={!isOpen}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </FreezableContent>
       </Animated.View>

@@ -1,9 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
-/** Makes NetInfo the source of the online state. Its default reachability URL is a Google host. */
+/**
+ * Tells React Query when the app is online and in the foreground. NetInfo's default reachability URL
+ * is a Google host.
+ */
 export function monitorConnection(reachabilityUrl) {
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   NetInfo.configure({
     reachabilityUrl,
     reachabilityMethod: 'GET',

@@ -4,6 +4,11 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 
 const KEY_NAME = 'storage-key';
 
+/** On Android, `fromCombined` takes only bytes, although its type also allows base64. */
+function decodeBase64(base64) {
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
+
 async function loadKey(secureStore) {
   const storedKey = await secureStore.getItem(KEY_NAME);
   if (storedKey) return AESEncryptionKey.import(storedKey, 'hex');
@@ -34,7 +39,7 @@ export function createEncryptedStorage(secureStore) {
     const storedValue = await AsyncStorage.getItem(name);
     if (storedValue === null) return null;
     try {
-      const sealedData = AESSealedData.fromCombined(storedValue.split(':')[1]);
+      const sealedData = AESSealedData.fromCombined(decodeBase64(storedValue.split(':')[1]));
       return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
     } catch {
       await AsyncStorage.removeItem(name);

@@ -26,6 +26,7 @@ function StackView({ state, descriptors, navigation }) {
           key={route.key}
           screenId={route.key}
           aria-hidden={index !== state.index}
+          replaceAnimation="push"
           headerConfig={{ hidden: true }}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
           nativeBackButtonDismissalEnabled={false}

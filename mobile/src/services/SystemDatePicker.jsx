@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { toLocalDate, toLocalDay } from '@xincheng/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -8,17 +8,24 @@ import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { useTheme } from '../theme';
 
-function AndroidDatePicker({ isOpen, initialDay, onSelect, onClose }) {
-  if (!isOpen) return null;
-  return (
-    <DateTimePicker
-      mode="date"
-      display="spinner"
-      value={toLocalDate(initialDay)}
-      onValueChange={(event, date) => onSelect(toLocalDay(date))}
-      onDismiss={onClose}
-    />
-  );
+/** The library resets an open dialog whenever its props change, so this renders only once. */
+const AndroidDateDialog = memo(
+  function DateDialog({ initialDay, onSelect, onClose }) {
+    return (
+      <DateTimePicker
+        mode="date"
+        display="spinner"
+        value={toLocalDate(initialDay)}
+        onValueChange={(event, date) => onSelect(toLocalDay(date))}
+        onDismiss={onClose}
+      />
+    );
+  },
+  () => true,
+);
+
+function AndroidDatePicker({ isOpen, ...props }) {
+  return isOpen && <AndroidDateDialog {...props} />;
 }
 
 function IosDateWheel({ initialDay, onSelect }) {

@@ -1,10 +1,11 @@
-import { Pressable, TextInput, View } from 'react-native';
+import { Platform, Pressable, TextInput, View } from 'react-native';
 
 import { useFormat } from '../../i18n/use-format';
 import { createStyleHook, RADII, SPACING, useTheme } from '../../theme';
 import { AppText, MAX_FONT_SCALE } from '../AppText';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../use-announcement';
 
 /** A TextInput in the theme's colors, without a frame. */
 export function BareInput({ style, ...props }) {
@@ -14,7 +15,9 @@ export function BareInput({ style, ...props }) {
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.tertiary}
-      selectionColor={colors.accent}
+      selectionColor={Platform.OS === 'android' ? colors.muted : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[styles.input, style]}
       {...props}
@@ -65,6 +68,7 @@ export function FieldFrame({
 /** The line below a field. `error` is translated text. */
 export function FieldMessage({ error, hint }) {
   const styles = useStyles();
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <AppText

@@ -35,6 +35,7 @@ export function FileField({ label, hint, isLoading = false, isDisabled = false, 
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={hint}
       aria-busy={isLoading}
       isDisabled={isLoading || isDisabled}
       style={styles.area}

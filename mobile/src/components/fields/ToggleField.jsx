@@ -23,6 +23,7 @@ function ToggleRow({ role, label, hint, value, onChange, leading, trailing }) {
     <Touchable
       role={role}
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={Boolean(value)}
       haptic="selection"
       style={styles.row}

@@ -49,7 +49,7 @@ function ScoreCard({ check }) {
         <Chip
           icon={Copy}
           label={check.creditCode}
-          aria-label={t('partners.code.copy')}
+          accessibilityHint={t('partners.code.copy')}
           onPress={copyCode}
         />
       </Column>

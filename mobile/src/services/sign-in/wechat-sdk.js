@@ -1,6 +1,7 @@
 import { AppError } from '@xincheng/domain';
 import { randomUUID } from 'expo-crypto';
 import { isWechatInstalled, registerApp, sendAuthRequest } from 'expo-native-wechat';
+import { Platform } from 'react-native';
 
 // The SDK reports WeChat's error code only inside the message.
 const USER_CANCELLED_MARKER = '(-2)';
@@ -23,7 +24,8 @@ export function createWechatSdk({ appId, universalLink }) {
       const isCancelled = error.message.includes(USER_CANCELLED_MARKER);
       throw new AppError(isCancelled ? 'cancelled' : 'sign_in_refused', error.message);
     });
-    if (data.state !== state)
+    // The SDK's Android module does not send `state`, so none comes back there.
+    if (Platform.OS === 'ios' && data.state !== state)
       throw new AppError('sign_in_refused', 'WeChat returned another state');
     return data.code;
   }
