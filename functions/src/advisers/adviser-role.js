@@ -3,19 +3,25 @@ import { getProfileReference, setUserRole } from '../platform/access.js';
 import { getRecord } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
-/** Finds an adviser for each client of `advisorId`, users first. Returns the client count. */
+function listClientDocuments(collection, advisorId) {
+  return db.collection(collection).where('advisorId', '==', advisorId).select('role').get();
+}
+
+/**
+ * Finds an adviser for each client of `advisorId`, and returns the client count. Advisers go first,
+ * since they have fewer candidates, and companies last, since they follow their admin.
+ */
 async function assignClientsOf(advisorId) {
-  let clientCount = 0;
-  for (const collection of ['Profile', 'Company']) {
-    const snapshot = await db
-      .collection(collection)
-      .where('advisorId', '==', advisorId)
-      .select()
-      .get();
-    for (const document of snapshot.docs) await ensureAdviser(document.ref.path);
-    clientCount += snapshot.size;
-  }
-  return clientCount;
+  const profiles = await listClientDocuments('Profile', advisorId);
+  const companies = await listClientDocuments('Company', advisorId);
+  const isAdviser = (document) => document.get('role') === 'adviser';
+  const clients = [
+    ...profiles.docs.filter(isAdviser),
+    ...profiles.docs.filter((document) => !isAdviser(document)),
+    ...companies.docs,
+  ];
+  for (const client of clients) await ensureAdviser(client.ref.path);
+  return clients.length;
 }
 
 /** Makes `userId` an adviser and assigns the waiting clients. A repeat call finishes an interrupted one. */
