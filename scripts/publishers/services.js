@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { SERVICES } from '../../content/services/index.js';
 import { stampDocument } from '../../functions/src/platform/documents.js';
 import { db } from '../../functions/src/platform/firebase.js';
+import { createListSchema, localizedTextSchema } from '../lib/read-content.js';
 
 import {
   createAmountSchema,
@@ -12,13 +13,10 @@ import {
   SERVICE_ICONS,
 } from '@xincheng/domain';
 
-const sentenceSchema = v.pipe(v.string(), v.nonEmpty());
-const textSchema = v.strictObject({ zh: sentenceSchema, en: sentenceSchema });
-
 const materialSchema = v.strictObject({
   id: idSchema,
   kind: v.picklist(['text', 'file']),
-  label: textSchema,
+  label: localizedTextSchema,
   isRequired: v.boolean(),
 });
 
@@ -26,13 +24,13 @@ const COMMON_ENTRIES = {
   id: idSchema,
   category: v.picklist(SERVICE_CATEGORIES),
   icon: v.picklist(SERVICE_ICONS),
-  audiences: v.pipe(v.array(v.picklist(SERVICE_AUDIENCES)), v.nonEmpty()),
-  name: textSchema,
-  summary: textSchema,
-  duration: textSchema,
-  inclusions: v.pipe(v.array(textSchema), v.nonEmpty()),
-  exclusion: textSchema,
-  materials: v.pipe(v.array(materialSchema), v.nonEmpty()),
+  audiences: createListSchema(v.picklist(SERVICE_AUDIENCES)),
+  name: localizedTextSchema,
+  summary: localizedTextSchema,
+  duration: localizedTextSchema,
+  inclusions: createListSchema(localizedTextSchema),
+  exclusion: localizedTextSchema,
+  materials: createListSchema(materialSchema),
 };
 
 const serviceSchema = v.variant(

@@ -32,6 +32,8 @@ export async function grantAdviserRole(userId) {
       `User ${userId} administers company ${profile.companyId}: use a separate staff account`,
     );
   }
+  const wallets = await db.collection('Wallet').where('ownerId', '==', userId).limit(1).get();
+  if (!wallets.empty) throw new Error(`User ${userId} owns a wallet: use a separate staff account`);
   await setUserRole(userId, 'adviser');
   await assignClientsOf(null);
 }

@@ -12,6 +12,7 @@ import { useFormat } from '../i18n/use-format';
 import { createStyleHook, RADII, SPACING, TOUCH_TARGET } from '../theme';
 import { useOpenRoute, useRoutes, useSectionRoutes } from './routes';
 import { SECTIONS } from './sections';
+import { joinCaption } from '../i18n/join-caption';
 
 const DRAWER_SECTION_IDS = [...SECTIONS.map((section) => section.id), 'me'];
 
@@ -80,7 +81,7 @@ export function DrawerMenu({ state, navigation }) {
             {displayName || t('app.name')}
           </AppText>
           <AppText variant="caption" tone="tertiary">
-            {[t(`roles.${role}`), cityCode && formatCity(cityCode)].filter(Boolean).join(' · ')}
+            {joinCaption(t(`roles.${role}`), cityCode && formatCity(cityCode))}
           </AppText>
         </Column>
       </Row>

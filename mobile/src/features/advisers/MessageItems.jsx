@@ -10,6 +10,7 @@ import { TextButton } from '../../components/Button';
 import { ChatBubble } from '../../components/chat/ChatBubble';
 import { Column, Row } from '../../components/Layout';
 import { useSession } from '../../data/SessionProvider';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { createStyleHook, RADII, SPACING } from '../../theme';
 
@@ -28,7 +29,7 @@ function EventLine({ message }) {
   );
 }
 
-function MessageBubble({ message }) {
+function ThreadMessage({ message }) {
   const { userId } = useSession();
   const { formatTimestamp } = useFormat();
   const { senderId, senderRole, senderName, text, attachment, createdAt } = message;
@@ -43,7 +44,7 @@ function MessageBubble({ message }) {
         )
       }
       text={text}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={joinCaption(...captionParts)}
     >
       {attachment && <StoredAttachment message={message} />}
     </ChatBubble>
@@ -55,7 +56,7 @@ export function StoredMessage({ message }) {
   return (
     <Column>
       {message.event && <EventLine message={message} />}
-      {Boolean(message.text || message.attachment) && <MessageBubble message={message} />}
+      {Boolean(message.text || message.attachment) && <ThreadMessage message={message} />}
     </Column>
   );
 }

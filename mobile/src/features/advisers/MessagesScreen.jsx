@@ -32,12 +32,15 @@ export function MessagesScreen() {
         action: { label: t('orders.browse'), onPress: () => openRoute('Services') },
       }}
     >
-      {role === 'adviser' && <QueueCard />}
-      <AdviserCard
-        thread={userThread}
-        unreadCount={userThread?.clientUnreadCount}
-        onPress={() => openRoute('AdviserChat')}
-      />
+      {role === 'adviser' ? (
+        <QueueCard />
+      ) : (
+        <AdviserCard
+          thread={userThread}
+          unreadCount={userThread?.clientUnreadCount}
+          onPress={() => openRoute('AdviserChat')}
+        />
+      )}
       <SectionHeading
         title={t('advisers.messages.orderThreads')}
         accessory={

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { OrderStatusBadge, ServiceTile } from './OrderMarks';
+import { OrderStatusBadge } from './OrderStatusBadge';
 import { ParticipantAvatar } from './ParticipantAvatar';
+import { ServiceTile } from './ServiceTile';
 import { useOpenThread, useParticipantRole, usePartyName, useThreadPreview } from './use-threads';
 import { AppText } from '../../components/AppText';
 import { CountBadge } from '../../components/Badge';

@@ -8,7 +8,8 @@ import { useUnreadCount } from './use-threads';
 
 export { AdviserRow } from './AdviserRow';
 export { AttachmentRow } from './AttachmentRow';
-export { OrderStatusBadge, ServiceTile } from './OrderMarks';
+export { OrderStatusBadge } from './OrderStatusBadge';
+export { ServiceTile } from './ServiceTile';
 export { ThreadChat } from './ThreadChat';
 export { ThreadRow } from './ThreadRow';
 export { pickAttachment, useOutbox } from './use-outbox';

@@ -3,9 +3,9 @@ import { AppError, assertUploadSize } from '@xincheng/domain';
 import { randomUUID } from 'expo-crypto';
 import { useCallback } from 'react';
 
-import { readUpload } from '../../components/fields/FileField';
 import { useCallFunction } from '../../data/use-callable';
 import { useStoredValue } from '../../data/use-stored-value';
+import { readUpload } from '../../data/use-upload';
 
 const MUTATION_KEY = ['sendMessage'];
 const UPLOAD_TIMEOUT_MS = 180_000;

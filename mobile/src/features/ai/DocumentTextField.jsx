@@ -4,11 +4,11 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useUploadMutation } from '../../components/fields/FileField';
 import { TextField } from '../../components/fields/TextField';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useCallFunction } from '../../data/use-callable';
+import { useUploadMutation } from '../../data/use-upload';
 import { useFormat } from '../../i18n/use-format';
 
 // A legacy .doc file can be picked, so that its owner learns how to convert it.

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { getBatchBadge, GRANT_STATUS_HUES } from './grant-status';
-import { joinCaption } from './rows';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/Badge';
 import { LegendRow, StackedBar } from '../../components/charts/Bars';
 import { Column, Row } from '../../components/Layout';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 /** Returns `[{ status, hue, count, value }]` of the statuses that `batch` has; `value` is fen. */

@@ -6,14 +6,10 @@ import { StatusBadge } from '../../components/Badge';
 import { InitialAvatar } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { getGrantTitle, OCCASION_ICONS } from '../wallet';
-
-/** Joins the parts of a subtitle, leaving out the empty ones. */
-export function joinCaption(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** The end of a row: an amount above a status. `badge` holds the props of a StatusBadge. */
 export function AmountWithBadge({ amountFen, badge }) {

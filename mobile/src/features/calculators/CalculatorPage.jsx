@@ -14,6 +14,7 @@ import { useSnackbar } from '../../components/Snackbar';
 import { useSession } from '../../data/SessionProvider';
 import { useEditMutation } from '../../data/use-edits';
 import { useProfile, useUpdateProfile } from '../../data/use-profile';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 function SaveButton({ calculator }) {
@@ -105,7 +106,7 @@ export function CalculatorPage({ calculator, period, footnote, children }) {
         />
       )}
       {isSignedIn && calculator.result && <KeepInProfileButton calculator={calculator} />}
-      <Footnote>{[periodText, footnote].filter(Boolean).join(' · ')}</Footnote>
+      <Footnote>{joinCaption(periodText, footnote)}</Footnote>
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import { useHeadline } from './use-headline';
 import { ListRow } from '../../components/ListRow';
 import { useSession } from '../../data/SessionProvider';
 import { useRecords } from '../../data/use-records';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 
@@ -39,7 +40,7 @@ export function CalculationRow({ calculation }) {
       icon={icon}
       hue={hue}
       title={describeCalculation(calculation)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinCaption(...details)}
       trailing={false}
       onPress={() => openRoute(routeName, { inputs, saved: { kind, outputs, createdAt } })}
     />

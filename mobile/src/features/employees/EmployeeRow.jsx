@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/Badge';
 import { InitialAvatar } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { joinCaption } from '../../i18n/join-caption';
 import { useOpenRoute } from '../../navigation/routes';
 
 const HUES_BY_STATUS = {
@@ -28,13 +29,11 @@ export function EmployeeAvatar({ employee, size }) {
 /** Returns the line below an employee's name: department, number and whether an edit is queued. */
 export function useEmployeeCaption({ department, employeeNumber, isPending }) {
   const { t } = useTranslation();
-  return [
+  return joinCaption(
     department || t('employees.noDepartment'),
     employeeNumber,
     isPending && t('common.pendingSync'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** A row that opens the employee. Only a status other than active gets a badge. */

@@ -7,6 +7,7 @@ import { SurfaceCard } from '../../components/SurfaceCard';
 import { Timeline } from '../../components/Timeline';
 import { useQueuedEdits } from '../../data/use-edits';
 import { useRecords } from '../../data/use-records';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 const HUES_BY_KIND = { onboard: 'accent', confirm: 'success', transfer: 'teal', leave: 'neutral' };
@@ -45,9 +46,7 @@ function useTimelineEntries(employee, events) {
       note,
       hue: HUES_BY_KIND[kind],
       title: t(`employees.events.${kind}.name`),
-      caption: [formatDay(date), move, isPending && t('common.pendingSync')]
-        .filter(Boolean)
-        .join(' · '),
+      caption: joinCaption(formatDay(date), move, isPending && t('common.pendingSync')),
     };
   }
 

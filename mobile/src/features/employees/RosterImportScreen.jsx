@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RosterPreview } from './RosterPreview';
 import { Button } from '../../components/Button';
-import { FileField, useUploadMutation } from '../../components/fields/FileField';
+import { FileField } from '../../components/fields/FileField';
 import { ListRow } from '../../components/ListRow';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -18,6 +18,7 @@ import { EmptyView } from '../../components/QueryView';
 import { RowGroup } from '../../components/SurfaceCard';
 import { useIsOnline } from '../../data/connection';
 import { useCallableMutation, useCallFunction } from '../../data/use-callable';
+import { useUploadMutation } from '../../data/use-upload';
 import { useServices } from '../../services/context';
 import { CompanyGate } from '../company';
 

@@ -14,6 +14,7 @@ import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
 import { ErrorNotice } from '../../components/Notice';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 const HUES_BY_GROUP = { added: 'success', existing: 'neutral', errors: 'danger' };
@@ -28,7 +29,7 @@ function ErrorRow({ error, hasSheetName }) {
     <ListRow
       icon={CircleAlert}
       hue="danger"
-      title={title.filter(Boolean).join(' · ')}
+      title={joinCaption(...title)}
       subtitle={t(`employees.import.rowErrors.${code}`, { replace })}
       subtitleLineCount={0}
     />
@@ -40,7 +41,7 @@ function PreviewRow({ employee }) {
   const { formatDay } = useFormat();
   const { name, department, employeeNumber, idLast4, hireDate, status } = employee;
   const details = t('employees.import.details', { idLast4, hireDate: formatDay(hireDate) });
-  const assignment = [department, employeeNumber].filter(Boolean).join(' · ');
+  const assignment = joinCaption(department, employeeNumber);
   return (
     <ListRow
       leading={<EmployeeAvatar employee={employee} />}

@@ -22,6 +22,7 @@ import { QueryView } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { createStyleHook, RADII, SPACING } from '../../theme';
@@ -49,7 +50,7 @@ function RiskSummary({ check, problems }) {
             {t(`partners.levels.${level}`)}
           </AppText>
           <AppText variant="caption" tone="tertiary">
-            {caption.filter(Boolean).join(' · ')}
+            {joinCaption(...caption)}
           </AppText>
         </Column>
       </Row>

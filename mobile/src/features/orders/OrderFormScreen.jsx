@@ -12,11 +12,12 @@ import { SegmentedField } from '../../components/fields/SegmentedField';
 import { TextField } from '../../components/fields/TextField';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice, Footnote } from '../../components/Notice';
+import { ErrorNotice, Footnote, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { QueryView } from '../../components/QueryView';
+import { QueryPage } from '../../components/QueryPage';
 import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
 import { useProfile } from '../../data/use-profile';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { ServiceTile } from '../advisers';
 import { CompanyGate } from '../company';
@@ -101,7 +102,7 @@ function OrderForm({ service, company, params }) {
         <ListRow
           leading={<ServiceTile iconName={service.icon} />}
           title={localizeText(service.name)}
-          subtitle={[company?.name, localizeText(service.duration)].filter(Boolean).join(' · ')}
+          subtitle={joinCaption(company?.name, localizeText(service.duration))}
         />
       </RowGroup>
       {canChooseAudience && (
@@ -131,17 +132,20 @@ function OrderForm({ service, company, params }) {
 
 /** Its params are `serviceId`, and optionally `audience`, `note` and `answers` to start with. */
 export function OrderFormScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const { role } = useProfile();
   const query = useCatalogueService(params.serviceId);
   const { service } = query;
-  if (!service) {
+  if (!service) return <QueryPage query={query} />;
+  if (service.audiences.includes('individual'))
+    return <OrderForm service={service} params={params} />;
+  if (role === 'adviser') {
     return (
       <Page>
-        <QueryView query={query}>{() => null}</QueryView>
+        <Notice message={t('orders.form.staffCannotOrder')} />
       </Page>
     );
   }
-  if (service.audiences.includes('individual'))
-    return <OrderForm service={service} params={params} />;
   return (
     <CompanyGate>
       {(company) => <OrderForm service={service} company={company} params={params} />}

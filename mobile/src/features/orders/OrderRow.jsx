@@ -5,6 +5,7 @@ import { usePriceText } from './use-services';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { OrderStatusBadge, ServiceTile } from '../advisers';
@@ -24,7 +25,7 @@ export function OrderRow({ order }) {
     <ListRow
       leading={<ServiceTile iconName={order.icon} />}
       title={localizeText(order.serviceName)}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinCaption(...subtitleParts)}
       trailing={
         <Column gap="xs" align="flex-end">
           {order.priceFen !== null && (

@@ -8,6 +8,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { useCallableMutation } from '../../data/use-callable';
 import { useEditMutation } from '../../data/use-edits';
 import { useRecord } from '../../data/use-records';
+import { joinCaption } from '../../i18n/join-caption';
 import { useOpenRoute } from '../../navigation/routes';
 
 /** Orders the adviser's verification at the price on the button, or opens the order made before. */
@@ -60,7 +61,7 @@ export function VerificationButton({ check }) {
       <ErrorNotice error={order.error ?? serviceError} />
       <Button
         icon={UserSearch}
-        label={[t('partners.verify.order'), price].filter(Boolean).join(' · ')}
+        label={joinCaption(t('partners.verify.order'), price)}
         isDisabled={!service}
         isLoading={order.isPending}
         onPress={orderVerification}

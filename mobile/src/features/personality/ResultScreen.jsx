@@ -16,6 +16,7 @@ import { Page } from '../../components/Page';
 import { QueryPage } from '../../components/QueryPage';
 import { DividedList, SurfaceCard } from '../../components/SurfaceCard';
 import { combineQueries, selectRecord } from '../../data/query-state';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 // A longer name can have a word that overflows a small phone at display size.
@@ -46,9 +47,7 @@ function ResultContent({ result, test }) {
   const { localizeText } = useFormat();
   const profile = test.results[result.type];
   const name = localizeText(profile.name);
-  const label = [localizeText(test.title), findTypeCode(test, result.type)]
-    .filter(Boolean)
-    .join(' · ');
+  const label = joinCaption(localizeText(test.title), findTypeCode(test, result.type));
   return (
     <>
       <HeroCard

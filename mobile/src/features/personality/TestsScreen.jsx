@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Footnote } from '../../components/Notice';
 import { QueryPage } from '../../components/QueryPage';
 import { SectionHeading } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { SummaryCard } from '../exams';
@@ -50,7 +51,7 @@ function ResultRow({ result, test }) {
   return (
     <ListRow
       {...APPEARANCE_BY_ICON[test.icon]}
-      title={[name, findTypeCode(test, result.type)].filter(Boolean).join(' · ')}
+      title={joinCaption(name, findTypeCode(test, result.type))}
       subtitle={`${localizeText(test.title)} · ${formatTimestamp(result.createdAt)}`}
       trailing={
         result.isPending ? <StatusBadge hue="warning" label={t('common.pendingSync')} /> : undefined

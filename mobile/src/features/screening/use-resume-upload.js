@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { assertCandidateCount, RESUME_BATCH_SIZE } from '@xincheng/domain';
 import { useState } from 'react';
 
-import { readUpload } from '../../components/fields/FileField';
 import { useCallFunction } from '../../data/use-callable';
+import { readUpload } from '../../data/use-upload';
 import { useServices } from '../../services/context';
 import { DOCUMENT_MIME_TYPES } from '../ai';
 

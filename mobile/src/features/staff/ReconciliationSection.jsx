@@ -13,6 +13,7 @@ import { DetailPanel, DetailRow, ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup, SectionHeading } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 function RecordRow({ record }) {
@@ -39,9 +40,7 @@ function RecordRow({ record }) {
         icon={TriangleAlert}
         hue={isOpen ? 'warning' : 'neutral'}
         title={reason}
-        subtitle={[amountText, formatTimestamp(record.createdAt), record.note]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinCaption(amountText, formatTimestamp(record.createdAt), record.note)}
         trailing={
           <StatusBadge
             label={t(`staff.reconciliation.statuses.${record.status}`)}

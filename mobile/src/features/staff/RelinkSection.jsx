@@ -16,6 +16,7 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup, SectionHeading, SurfaceCard } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 function EmployeeRow({ employee: { employeeId, name, department, employeeNumber }, onRelink }) {
@@ -31,7 +32,7 @@ function EmployeeRow({ employee: { employeeId, name, department, employeeNumber 
       <ListRow
         leading={<InitialAvatar name={name} />}
         title={name}
-        subtitle={[department, employeeNumber].filter(Boolean).join(' · ')}
+        subtitle={joinCaption(department, employeeNumber)}
         onPress={openSheet}
       />
       <ConfirmSheet

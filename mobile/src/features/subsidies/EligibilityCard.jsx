@@ -15,6 +15,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { DividedList, SurfaceCard } from '../../components/SurfaceCard';
+import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
 const RESULT_STYLES = {
@@ -136,9 +137,7 @@ export function EligibilityCard({ subsidy, evaluation, answers, onChange }) {
       </DividedList>
       <Notice
         hue={HUES_BY_VERDICT[verdict]}
-        title={[t(`subsidies.verdicts.${verdict}.title`, { count }), ceiling]
-          .filter(Boolean)
-          .join(' · ')}
+        title={joinCaption(t(`subsidies.verdicts.${verdict}.title`, { count }), ceiling)}
         message={t(`subsidies.verdicts.${verdict}.text`)}
       />
     </SurfaceCard>

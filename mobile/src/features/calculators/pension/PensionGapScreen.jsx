@@ -11,6 +11,7 @@ import { SwitchField } from '../../../components/fields/ToggleField';
 import { HeroCard } from '../../../components/HeroCard';
 import { Notice } from '../../../components/Notice';
 import { SurfaceCard } from '../../../components/SurfaceCard';
+import { joinCaption } from '../../../i18n/join-caption';
 import { useFormat } from '../../../i18n/use-format';
 import { CalculatorPage } from '../CalculatorPage';
 import { CollapsibleCard } from '../CollapsibleCard';
@@ -69,7 +70,7 @@ function PersonalDetails({ calculator }) {
   return (
     <CollapsibleCard
       title={t('calculators.pension.details')}
-      summary={summary.filter(Boolean).join(' · ')}
+      summary={joinCaption(...summary)}
       isInitiallyOpen={
         !cityCode || !birthDate || !gender || Boolean(asksWorkStart || errors.category)
       }

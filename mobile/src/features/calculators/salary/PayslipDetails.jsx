@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatAmount } from '../../../components/AmountText';
 import { DetailPanel } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SurfaceCard';
+import { joinCaption } from '../../../i18n/join-caption';
 import { useFormat } from '../../../i18n/use-format';
 import { AmountRow } from '../AmountRow';
 
@@ -22,7 +23,7 @@ function ContributionRow({ line, payer }) {
   return (
     <AmountRow
       label={t(`calculators.schemes.${line.kind}`)}
-      note={notes.filter(Boolean).join(' · ')}
+      note={joinCaption(...notes)}
       amountFen={line[`${payer}Fen`]}
     />
   );

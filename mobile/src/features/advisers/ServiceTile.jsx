@@ -14,9 +14,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 
-import { StatusBadge } from '../../components/Badge';
 import { IconTile } from '../../components/Icon';
 
 const TILES_BY_ICON_NAME = {
@@ -40,21 +38,7 @@ const TILES_BY_ICON_NAME = {
 // The catalogue can be newer than the installed app.
 const DEFAULT_TILE = { icon: ClipboardList, hue: 'accent' };
 
-const HUES_BY_STATUS = {
-  submitted: 'info',
-  quoted: 'warning',
-  paid: 'teal',
-  in_progress: 'accent',
-  done: 'success',
-  cancelled: 'neutral',
-};
-
 /** The tile of a service. `iconName` is one of SERVICE_ICONS. */
-export function ServiceTile({ iconName, size }) {
-  return <IconTile {...(TILES_BY_ICON_NAME[iconName] ?? DEFAULT_TILE)} size={size} />;
-}
-
-export function OrderStatusBadge({ status }) {
-  const { t } = useTranslation();
-  return <StatusBadge label={t(`orders.statuses.${status}`)} hue={HUES_BY_STATUS[status]} />;
+export function ServiceTile({ iconName }) {
+  return <IconTile {...(TILES_BY_ICON_NAME[iconName] ?? DEFAULT_TILE)} />;
 }
