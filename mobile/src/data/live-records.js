@@ -78,8 +78,10 @@ export function createLiveRecords({ firebase, queryClient, userId }) {
         const records = overlayEdit(data.records, edit, recordQuery);
         queryClient.setQueryData(queryKey, { ...data, records });
       }
-      // The rules refuse a listener on a document that does not exist yet.
-      if (data?.errorCode) restart(recordQuery);
+      // The rules refuse a listener on a document that does not exist yet, and that refusal may
+      // arrive after the create is applied.
+      const isCreated = edit.action === 'create' && recordQuery.id === edit.recordId;
+      if (isCreated || data?.errorCode) restart(recordQuery);
     }
   }
 
