@@ -3,11 +3,10 @@ import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { POLICY_TABLES } from '@xincheng/domain';
 
 import { publish } from './publishers/policy.js';
 import { db } from '../functions/src/platform/firebase.js';
-
-import { POLICY_TABLES } from '@xincheng/domain';
 
 const [BEIJING_ROW] = POLICY_TABLES.CityPolicy.bundledRows;
 const [MALE_RULE] = POLICY_TABLES.RetirementRule.bundledRows;

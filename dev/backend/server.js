@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { AppError } from '@xincheng/domain';
+
 import { initializeUser } from './users.js';
 import { createFunctions } from '../../functions/src/create-functions.js';
 import { auth } from '../../functions/src/platform/firebase.js';
 import { createFakeDependencies } from '../../test/fakes/server-dependencies.js';
-
-import { AppError } from '@xincheng/domain';
 
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { PROJECT_ID } from './ports.js';
-
 import { AppError, FUNCTIONS_REGION, TERMS_VERSION } from '@xincheng/domain';
+
+import { PROJECT_ID } from './ports.js';
 
 export function getEmulatorPorts() {
   return JSON.parse(process.env.XINCHENG_PORTS);

@@ -1,7 +1,7 @@
+import { getAvailableFen, GRANT_STATUSES, sumBy } from '@xincheng/domain';
+
 import { findRecord, listRecords } from '../../functions/src/platform/documents.js';
 import { db } from '../../functions/src/platform/firebase.js';
-
-import { getAvailableFen, GRANT_STATUSES, sumBy } from '@xincheng/domain';
 
 const COMPANY_BALANCE_NAMES = ['fundedFen', 'reservedFen', 'grantedFen'];
 const MONTH_TOTAL_BY_KIND = {

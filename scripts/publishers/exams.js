@@ -1,3 +1,12 @@
+import {
+  CERTIFICATE_ICONS,
+  createAmountSchema,
+  EXAM_MAX_QUESTION_COUNT,
+  EXAM_OPTION_COUNT,
+  examOptionIndexSchema,
+  idSchema,
+  storeProductIdSchema,
+} from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { stampDocument } from '../../functions/src/platform/documents.js';
@@ -8,16 +17,6 @@ import {
   localizedTextSchema as textSchema,
   readContentFiles,
 } from '../lib/read-content.js';
-
-import {
-  CERTIFICATE_ICONS,
-  createAmountSchema,
-  EXAM_MAX_QUESTION_COUNT,
-  EXAM_OPTION_COUNT,
-  examOptionIndexSchema,
-  idSchema,
-  storeProductIdSchema,
-} from '@xincheng/domain';
 
 const certificateSchema = v.strictObject({
   id: idSchema,

@@ -1,3 +1,10 @@
+import {
+  idSchema,
+  listPersonalityTypes,
+  PERSONALITY_ICONS,
+  PERSONALITY_MAX_OPTION_COUNT,
+  PERSONALITY_MAX_QUESTION_COUNT,
+} from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { stampDocument } from '../../functions/src/platform/documents.js';
@@ -8,14 +15,6 @@ import {
   localizedTextSchema as textSchema,
   readContentFiles,
 } from '../lib/read-content.js';
-
-import {
-  idSchema,
-  listPersonalityTypes,
-  PERSONALITY_ICONS,
-  PERSONALITY_MAX_OPTION_COUNT,
-  PERSONALITY_MAX_QUESTION_COUNT,
-} from '@xincheng/domain';
 
 const dimensionSchema = v.strictObject({
   name: textSchema,

@@ -1,10 +1,3 @@
-import * as v from 'valibot';
-
-import { SERVICES } from '../../content/services/index.js';
-import { stampDocument } from '../../functions/src/platform/documents.js';
-import { db } from '../../functions/src/platform/firebase.js';
-import { createListSchema, localizedTextSchema } from '../lib/read-content.js';
-
 import {
   createAmountSchema,
   idSchema,
@@ -12,6 +5,12 @@ import {
   SERVICE_CATEGORIES,
   SERVICE_ICONS,
 } from '@xincheng/domain';
+import * as v from 'valibot';
+
+import { SERVICES } from '../../content/services/index.js';
+import { stampDocument } from '../../functions/src/platform/documents.js';
+import { db } from '../../functions/src/platform/firebase.js';
+import { createListSchema, localizedTextSchema } from '../lib/read-content.js';
 
 const materialSchema = v.strictObject({
   id: idSchema,

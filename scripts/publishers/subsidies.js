@@ -1,11 +1,10 @@
+import { feedPostSchema, subsidySchema } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { GUIDES } from '../../content/guides/index.js';
 import { SUBSIDIES } from '../../content/subsidies/index.js';
 import { stampDocument } from '../../functions/src/platform/documents.js';
 import { db } from '../../functions/src/platform/firebase.js';
-
-import { feedPostSchema, subsidySchema } from '@xincheng/domain';
 
 // Guides sort below every post that staff publish, in the order of GUIDES.
 const GUIDE_EPOCH_MS = Date.parse('2020-01-01T00:00:00Z');

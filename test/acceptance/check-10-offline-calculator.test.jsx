@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-
+import { POLICY_TABLES } from '@xincheng/domain';
 
 import {
   launchApp,
@@ -11,8 +11,6 @@ import {
   waitForMirror,
 } from '../support/app';
 import { writeDocuments } from '../support/emulator-data';
-
-import { POLICY_TABLES } from '@xincheng/domain';
 
 async function enterBeijingWage(projectId) {
   const services = await launchApp({ projectId });

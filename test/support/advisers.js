@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { getClientPath, getUserThreadId } from '@xincheng/domain';
+
 import { writeDocuments } from './emulator-data.js';
 import { SERVICES } from '../../content/services/index.js';
-
-import { getClientPath, getUserThreadId } from '@xincheng/domain';
 
 // These work in server tests and in screen tests. A server test that places an order first runs
 // `publish()` of scripts/publishers/services.js.

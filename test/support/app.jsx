@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppError, toLocalDate } from '@xincheng/domain';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
@@ -17,8 +18,6 @@ import { navigateToRoute } from '../../mobile/src/navigation/routes';
 import { createWechatProvider } from '../../mobile/src/services/sign-in/wechat-provider';
 import { SystemDatePicker } from '../../mobile/src/services/SystemDatePicker';
 import { createTestBilling } from '../fakes/billing';
-
-import { AppError, toLocalDate } from '@xincheng/domain';
 
 export { createUser } from '../../dev/backend/users';
 

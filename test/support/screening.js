@@ -1,6 +1,6 @@
-import { HR_JOB } from '../fixtures/career-texts.js';
-
 import { RESUME_BATCH_SIZE } from '@xincheng/domain';
+
+import { HR_JOB } from '../fixtures/career-texts.js';
 
 /** Creates a screening in the company of `admin`. Returns its id. */
 export async function createScreeningJob(admin, fields) {

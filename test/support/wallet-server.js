@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { sumBy } from '@xincheng/domain';
+
 import { addEmployee, createCompany } from './company.js';
 import { fundCompany, grantBenefit, joinWallet, partner, payFromWallet } from './wallet.js';
 import { createServer } from '../../dev/backend/server.js';
@@ -15,8 +17,6 @@ import {
   getFakePartnerUrl,
 } from '../fakes/payment-partner/credentials.js';
 import { startFakePartner } from '../fakes/payment-partner/server.js';
-
-import { sumBy } from '@xincheng/domain';
 
 export const readRecord = (path) => findRecord(db.doc(path));
 

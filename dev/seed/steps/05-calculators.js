@@ -1,8 +1,7 @@
+import { bundledPolicy, calculateRetirement } from '@xincheng/domain';
 
 import { getToday } from '../../../functions/src/platform/documents.js';
 import { DEMO_ACCOUNTS } from '../../demo-accounts.js';
-
-import { bundledPolicy, calculateRetirement } from '@xincheng/domain';
 
 export async function seed({ accounts }) {
   const { birthDate, gender, category, contribYears } = DEMO_ACCOUNTS.employee.profile;

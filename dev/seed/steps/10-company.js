@@ -1,7 +1,7 @@
+import { addDaysToDay, addMonthsToDay } from '@xincheng/domain';
+
 import { getToday } from '../../../functions/src/platform/documents.js';
 import { addEmployee, createCompany, recordLifeEvent } from '../../../test/support/company.js';
-
-import { addDaysToDay, addMonthsToDay } from '@xincheng/domain';
 
 // Each entry is a name and the months since the hire date. 陈明 is the demo employee.
 const STAFF_BY_DEPARTMENT = {

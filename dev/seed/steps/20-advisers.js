@@ -1,7 +1,7 @@
+import { getOrderThreadId, getUserThreadId } from '@xincheng/domain';
+
 import { grantAdviserRole } from '../../../functions/src/advisers/index.js';
 import { placeOrder, sendMessage } from '../../../test/support/advisers.js';
-
-import { getOrderThreadId, getUserThreadId } from '@xincheng/domain';
 
 function createTextFile(name, text) {
   return { name, base64: Buffer.from(text).toString('base64') };

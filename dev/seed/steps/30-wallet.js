@@ -1,3 +1,5 @@
+import { addDaysToDay, addMonthsToDay } from '@xincheng/domain';
+
 import { getToday } from '../../../functions/src/platform/documents.js';
 import {
   grantBenefit,
@@ -7,8 +9,6 @@ import {
   payFromWallet,
 } from '../../../test/support/wallet.js';
 import { createServer } from '../../backend/server.js';
-
-import { addDaysToDay, addMonthsToDay } from '@xincheng/domain';
 
 const HISTORY_MONTH_COUNT = 5;
 const JOINED_COLLEAGUE_COUNT = 21;

@@ -1,8 +1,8 @@
+import { EXAM_OPTION_COUNT } from '@xincheng/domain';
+
 import { getRecord } from '../../../functions/src/platform/documents.js';
 import { db } from '../../../functions/src/platform/firebase.js';
 import { buyItem, submitAnswers } from '../../../test/support/purchases.js';
-
-import { EXAM_OPTION_COUNT } from '@xincheng/domain';
 
 /** Takes a paper and gets the questions at `wrongIndexes` wrong. Returns the attempt id. */
 async function takePaper(user, paperId, wrongIndexes) {

@@ -109,3 +109,5 @@ export function formatAmountText(amountFen) {
 export function formatFormalAmount(amountFen) {
   return `人民币${formatAmountText(amountFen)}（大写：${formatCapitalYuan(amountFen)}）`;
 }
+
+export const LABOR_CONTRACT_LAW = 'labor-contract-law';

@@ -1,8 +1,8 @@
+import { parseYuan } from '@xincheng/domain';
+
 import { RefusalError } from './accounts.js';
 import { renderConsolePage, renderLinkPage, renderMessagePage } from './cashier-pages.js';
 import { GLOBAL_SCOPE_ID } from './partner.js';
-
-import { parseYuan } from '@xincheng/domain';
 
 const CONSOLE_PAYMENT_COUNT = 20;
 

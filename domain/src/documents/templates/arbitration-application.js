@@ -3,6 +3,7 @@ import {
   citeArticles,
   formatAmountText,
   formatChineseDay,
+  LABOR_CONTRACT_LAW,
   splitParagraphs,
   toHeading,
   toLine,
@@ -24,17 +25,16 @@ import {
   SIGN_DATE_FIELD,
 } from '../fields.js';
 
-const LAW = 'labor-contract-law';
 const GENDER_NAMES = { male: '男', female: '女' };
 
 // Each amount field with the name of its claim and the article behind it.
 const CLAIMS = {
-  unpaidWagesFen: { name: '拖欠的工资', article: [LAW, 30] },
+  unpaidWagesFen: { name: '拖欠的工资', article: [LABOR_CONTRACT_LAW, 30] },
   unpaidOvertimeFen: { name: '加班费', article: ['labor-law', 44] },
-  doublePayFen: { name: '未订立书面劳动合同的二倍工资差额', article: [LAW, 82] },
+  doublePayFen: { name: '未订立书面劳动合同的二倍工资差额', article: [LABOR_CONTRACT_LAW, 82] },
   leavePayFen: { name: '未休年休假工资报酬', article: ['paid-annual-leave-regulations', 5] },
-  severanceFen: { name: '经济补偿', article: [LAW, 46] },
-  damagesFen: { name: '违法解除劳动合同的赔偿金', article: [LAW, 87] },
+  severanceFen: { name: '经济补偿', article: [LABOR_CONTRACT_LAW, 46] },
+  damagesFen: { name: '违法解除劳动合同的赔偿金', article: [LABOR_CONTRACT_LAW, 87] },
 };
 
 const defineClaimField = (name) => defineAmountField(name, { isOptional: true });

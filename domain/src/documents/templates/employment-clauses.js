@@ -5,6 +5,7 @@ import {
   citeArticle,
   formatAmountText,
   formatChineseDay,
+  LABOR_CONTRACT_LAW,
   splitParagraphs,
   toClauses,
   toLine,
@@ -12,8 +13,6 @@ import {
   toSignature,
   toTitle,
 } from '../drafting.js';
-
-const LAW = 'labor-contract-law';
 
 /** A period ends the day before its anniversary, or on the last day of a month that has none. */
 function formatPeriod(startDate, monthCount) {
@@ -79,7 +78,7 @@ function draftClauses(fields) {
     ],
     [
       '合同的解除和终止',
-      `本合同的解除、终止依照法律规定办理。乙方可依据${citeArticle(LAW, 37)}通知甲方解除本合同。符合${citeArticle(LAW, 46)}所列情形的，甲方应支付经济补偿。`,
+      `本合同的解除、终止依照法律规定办理。乙方可依据${citeArticle(LABOR_CONTRACT_LAW, 37)}通知甲方解除本合同。符合${citeArticle(LABOR_CONTRACT_LAW, 46)}所列情形的，甲方应支付经济补偿。`,
       '本合同解除或终止时，乙方应办理工作交接；甲方应结清工资，出具证明，并在15日内办妥档案及社会保险关系的转移。',
     ],
     ['补充约定', ...splitParagraphs(fields.additionalTerms)],

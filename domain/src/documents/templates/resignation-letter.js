@@ -3,6 +3,7 @@ import {
   BLANK,
   citeArticle,
   formatChineseDay,
+  LABOR_CONTRACT_LAW,
   toLine,
   toNumberedParagraphs,
   toParagraph,
@@ -17,8 +18,6 @@ import {
   SIGN_DATE_FIELD,
 } from '../fields.js';
 
-const LAW = 'labor-contract-law';
-
 // A ground has a notice period, or a fault of the employer with its item in article 38.
 const GROUNDS = {
   personal: { noticeDays: 30, noticeText: '现因个人原因' },
@@ -29,10 +28,10 @@ const GROUNDS = {
 
 function draftNotice({ noticeDays, noticeText, fault, item }, signDate) {
   if (fault) {
-    return `因贵单位${fault}，本人依据${citeArticle(LAW, 38)}第一款第（${item}）项，通知贵单位：双方的劳动合同自本通知送达之日起解除。`;
+    return `因贵单位${fault}，本人依据${citeArticle(LABOR_CONTRACT_LAW, 38)}第一款第（${item}）项，通知贵单位：双方的劳动合同自本通知送达之日起解除。`;
   }
   const endDay = formatChineseDay(addDaysToDay(signDate, noticeDays));
-  return `${noticeText}，依据${citeArticle(LAW, 37)}，提前${noticeDays}日书面通知贵单位解除劳动合同。本通知于落款当日送达的，劳动合同于${endDay}解除；迟于当日送达的，解除日期相应顺延。`;
+  return `${noticeText}，依据${citeArticle(LABOR_CONTRACT_LAW, 37)}，提前${noticeDays}日书面通知贵单位解除劳动合同。本通知于落款当日送达的，劳动合同于${endDay}解除；迟于当日送达的，解除日期相应顺延。`;
 }
 
 function draftBlocks({ employeeName, employerName, position, hireDate, ground, signDate }) {
@@ -47,9 +46,9 @@ function draftBlocks({ employeeName, employerName, position, hireDate, ground, s
     toParagraph('本人将配合办理工作交接，并请贵单位办理以下事项：'),
     ...toNumberedParagraphs([
       `依据${citeArticle('wage-payment-provisions', 9)}，在劳动合同解除时一次结清本人的全部工资。`,
-      fault && `依据${citeArticle(LAW, 46)}、第四十七条，向本人支付经济补偿。`,
+      fault && `依据${citeArticle(LABOR_CONTRACT_LAW, 46)}、第四十七条，向本人支付经济补偿。`,
       ground === 'uninsured' && '为本人补缴在职期间欠缴的社会保险费。',
-      `依据${citeArticle(LAW, 50)}，出具解除劳动合同的证明，并在15日内办妥档案及社会保险关系的转移。`,
+      `依据${citeArticle(LABOR_CONTRACT_LAW, 50)}，出具解除劳动合同的证明，并在15日内办妥档案及社会保险关系的转移。`,
     ]),
     toParagraph(
       fault ? '本人保留申请劳动仲裁的权利。特此通知。' : '感谢任职期间的指导与支持。特此通知。',

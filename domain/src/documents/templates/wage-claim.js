@@ -5,6 +5,7 @@ import {
   formatAmountText,
   formatChineseDay,
   formatFormalAmount,
+  LABOR_CONTRACT_LAW,
   toLine,
   toParagraph,
   toSignature,
@@ -20,15 +21,17 @@ import {
   SIGN_DATE_FIELD,
 } from '../fields.js';
 
-const LAW = 'labor-contract-law';
-
 function draftBlocks(fields) {
   const { unpaidWagesFen, unpaidOvertimeFen, phone } = fields;
   const period = `${formatChineseDay(fields.periodStart)}至${formatChineseDay(fields.periodEnd)}`;
   const debt = unpaidOvertimeFen
     ? `工资${formatAmountText(unpaidWagesFen)}、加班费${formatAmountText(unpaidOvertimeFen)}，合计${formatFormalAmount(unpaidWagesFen + unpaidOvertimeFen)}`
     : `工资${formatFormalAmount(unpaidWagesFen)}`;
-  const articles = [[LAW, 30], unpaidOvertimeFen && ['labor-law', 44], ['labor-law', 50]];
+  const articles = [
+    [LABOR_CONTRACT_LAW, 30],
+    unpaidOvertimeFen && ['labor-law', 44],
+    ['labor-law', 50],
+  ];
   return [
     toTitle('工资催付函'),
     toLine(`${fields.employerName}：`),
@@ -39,7 +42,7 @@ function draftBlocks(fields) {
       `依据${citeArticles(articles.filter(Boolean))}，按时足额支付劳动报酬是贵单位的法定义务。现请贵单位自收到本函之日起${fields.deadlineDays}日内，将上述款项全额付至本人的工资账户。`,
     ),
     toParagraph(
-      `逾期未付的，本人将向劳动行政部门投诉或申请劳动仲裁。经劳动行政部门责令仍不支付的，依据${citeArticle(LAW, 85)}，贵单位还须加付应付金额50%至100%的赔偿金。`,
+      `逾期未付的，本人将向劳动行政部门投诉或申请劳动仲裁。经劳动行政部门责令仍不支付的，依据${citeArticle(LABOR_CONTRACT_LAW, 85)}，贵单位还须加付应付金额50%至100%的赔偿金。`,
     ),
     toParagraph(
       `本函是本人主张权利的书面凭证，依据${citeArticle('labor-dispute-arbitration-law', 27)}发生中断仲裁时效的效力。本人保留其他一切合法权利。`,

@@ -67,7 +67,7 @@ function DocumentField({ form, field }) {
       name={field.name}
       label={t(`documents.fields.${field.name}`)}
       hint={translateOptional(`documents.hints.${field.name}`)}
-      placeholder={field.isOptional ? t('documents.form.optional') : undefined}
+      placeholder={field.isOptional ? t('common.optional') : undefined}
       {...getControlProps(field)}
     />
   );

@@ -2,24 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentPaper } from './DocumentPaper';
 import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { FieldMessage } from '../../components/fields/FieldFrame';
 import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { EmptyView, QueryView } from '../../components/QueryView';
+import { QueryPage } from '../../components/QueryPage';
 import { useSnackbar } from '../../components/Snackbar';
 import { useIsOnline } from '../../data/connection';
 import { useCallFunction } from '../../data/use-callable';
-import { useEditMutation } from '../../data/use-edits';
 import { useRecord } from '../../data/use-records';
 import { useOpenRoute } from '../../navigation/routes';
 import { useServices } from '../../services/context';
@@ -62,64 +58,27 @@ function DocumentActions({ document: { id: documentId, template, fields, body, i
   );
 }
 
-export function DocumentScreen({ navigation, route }) {
+export function DocumentScreen({ route }) {
   const { t } = useTranslation();
-  const { showSuccess } = useSnackbar();
-  const { documentId } = route.params;
-  const query = useRecord('Document', documentId, { withEncryptedFields: true });
+  const query = useRecord('Document', route.params.documentId, { withEncryptedFields: true });
   const { record: document } = query;
-  const [isDeleting, setIsDeleting] = useState(false);
-  const deletion = useEditMutation({
-    onSuccess() {
-      showSuccess(t('common.deleted'));
-      navigation.goBack();
-    },
-  });
-
-  const renderContent = () =>
-    document ? (
-      <>
-        <LegalNotice />
-        <DocumentPaper blocks={document.blocks} />
-      </>
-    ) : (
-      <EmptyView
-        icon={FileX}
-        hue="neutral"
-        title={t('common.deleted')}
-        message={t('errors.not_found')}
-      />
-    );
-
+  if (!document) return <QueryPage query={query} />;
   return (
     <Page
-      title={document && t(`documents.templates.${document.template}.title`)}
+      title={t(`documents.templates.${document.template}.title`)}
       action={
-        document && (
-          <IconButton
-            icon={Trash2}
-            label={t('documents.saved.delete')}
-            onPress={() => setIsDeleting(true)}
-          />
-        )
+        <DeleteRecordButton
+          collection="Document"
+          recordId={document.id}
+          label={t('documents.saved.delete')}
+          title={t('documents.saved.deleteTitle')}
+          message={t('documents.saved.deleteMessage')}
+        />
       }
-      footer={document && <DocumentActions document={document} />}
+      footer={<DocumentActions document={document} />}
     >
-      <QueryView query={query}>{renderContent}</QueryView>
-      <ConfirmSheet
-        isOpen={isDeleting}
-        icon={Trash2}
-        hue="danger"
-        title={t('documents.saved.deleteTitle')}
-        message={t('documents.saved.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate({ collection: 'Document', action: 'delete', recordId: documentId })
-        }
-        onClose={() => setIsDeleting(false)}
-      />
+      <LegalNotice />
+      <DocumentPaper blocks={document.blocks} />
     </Page>
   );
 }

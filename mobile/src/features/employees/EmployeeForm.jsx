@@ -63,7 +63,7 @@ function EmployeeFields({ form, company, hasIdField }) {
           <BoundField
             {...bindField('employeeNumber')}
             as={TextField}
-            placeholder={t('employees.form.optional')}
+            placeholder={t('common.optional')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
@@ -84,7 +84,7 @@ function EmployeeFields({ form, company, hasIdField }) {
           {...bindField('department')}
           as={DepartmentField}
           company={company}
-          placeholder={t('employees.form.optional')}
+          placeholder={t('common.optional')}
         />
         <BoundField {...bindField('hireDate')} as={DateField} />
         <BoundField

@@ -89,7 +89,7 @@ function LifeEventForm({ company, employee, kind }) {
           name="note"
           as={TextField}
           label={t('employees.events.note')}
-          placeholder={t('employees.form.optional')}
+          placeholder={t('common.optional')}
           isMultiline
         />
       </SurfaceCard>

@@ -1,17 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Column, Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
 import { useSession } from '../../data/SessionProvider';
-import { useEditMutation } from '../../data/use-edits';
 import { useRecords } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
 
@@ -25,8 +22,6 @@ export function LegalHistoryScreen({ navigation }) {
     orderBy: ['updatedAt', 'desc'],
     withEncryptedFields: true,
   });
-  const [deletingId, setDeletingId] = useState(null);
-  const deletion = useEditMutation({ onSuccess: () => setDeletingId(null) });
 
   const openThread = (threadId) => navigation.popTo('LegalAssistant', { threadId });
   const newThreadAction = {
@@ -45,43 +40,28 @@ export function LegalHistoryScreen({ navigation }) {
           onPress={() => openThread(thread.id)}
         />
       </Column>
-      <IconButton
-        icon={Trash2}
+      <DeleteRecordButton
+        isInRow
+        collection="LegalThread"
+        recordId={thread.id}
         label={t('legal.history.deleteThread', { title: thread.title })}
-        tone="tertiary"
-        isPlain
-        onPress={() => setDeletingId(thread.id)}
+        title={t('legal.history.deleteTitle')}
+        message={t('legal.history.deleteMessage')}
       />
     </Row>
   );
 
   return (
-    <>
-      <ListPage
-        list={list}
-        renderRow={renderRow}
-        action={<IconButton icon={SquarePen} {...newThreadAction} />}
-        empty={{
-          icon: MessagesSquare,
-          title: t('legal.history.emptyTitle'),
-          message: t('legal.history.emptyMessage'),
-          action: newThreadAction,
-        }}
-      />
-      <ConfirmSheet
-        isOpen={deletingId !== null}
-        icon={Trash2}
-        hue="danger"
-        title={t('legal.history.deleteTitle')}
-        message={t('legal.history.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate({ collection: 'LegalThread', action: 'delete', recordId: deletingId })
-        }
-        onClose={() => setDeletingId(null)}
-      />
-    </>
+    <ListPage
+      list={list}
+      renderRow={renderRow}
+      action={<IconButton icon={SquarePen} {...newThreadAction} />}
+      empty={{
+        icon: MessagesSquare,
+        title: t('legal.history.emptyTitle'),
+        message: t('legal.history.emptyMessage'),
+        action: newThreadAction,
+      }}
+    />
   );
 }

@@ -2,7 +2,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
-import { useOpenRoute, useRoutes } from '../../navigation/routes';
+import { useProfile } from '../../data/use-profile';
+import { useOpenRoute } from '../../navigation/routes';
 
 const ADVISER_ROUTE = 'AdviserChat';
 
@@ -10,7 +11,7 @@ const ADVISER_ROUTE = 'AdviserChat';
 export function LegalNotice() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const hasAdviser = useRoutes().some((route) => route.name === ADVISER_ROUTE);
+  const hasAdviser = useProfile().role !== 'adviser';
   const action = { label: t('legal.notice.askAdviser'), onPress: () => openRoute(ADVISER_ROUTE) };
   return <Notice icon={Scale} message={t('legal.notice.message')} action={hasAdviser && action} />;
 }

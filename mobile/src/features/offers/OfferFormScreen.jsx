@@ -82,7 +82,7 @@ export function OfferFormScreen({ navigation }) {
             name="employerName"
             as={TextField}
             label={t('offers.form.employer')}
-            placeholder={t('offers.form.optional')}
+            placeholder={t('common.optional')}
           />
         </FieldRow>
         <BoundField form={form} name="text" as={DocumentTextField} label={t('offers.form.text')} />

@@ -121,7 +121,7 @@ export function RetirementScreen() {
         <PersonInputs calculator={calculator} />
         <NumberField
           label={t('person.contribYears')}
-          placeholder={t('calculators.optional')}
+          placeholder={t('common.optional')}
           suffix={t('person.yearsUnit')}
           {...bindField('contributionYears')}
         />
