@@ -81,7 +81,7 @@ function SheetPanel({ isOpen, title, footer, onClose, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + SPACING.xxl }]}
+      style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable aria-hidden style={styles.fill} onPress={onClose} />

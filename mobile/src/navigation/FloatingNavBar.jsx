@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,24 +47,35 @@ function NavItem({ route, isActive }) {
 }
 
 export function FloatingNavBar({ routes, activeName }) {
-  const { isDark } = useTheme();
+  const { isDark, colors } = useTheme();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(bottom, SPACING.md) }]}>
-      {Platform.OS === 'ios' ? (
-        <BlurView intensity={70} tint={isDark ? 'dark' : 'extraLight'} style={styles.background} />
-      ) : (
-        <View style={[styles.background, styles.opaque]} />
-      )}
-      {routes.map((route) => (
-        <NavItem key={route.name} route={route} isActive={route.name === activeName} />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[colors.clearPage, colors.page, colors.page]}
+        style={[styles.fade, { height: bottom + NAV_BAR_HEIGHT / 2 }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {Platform.OS === 'ios' ? (
+          <BlurView
+            intensity={70}
+            tint={isDark ? 'dark' : 'extraLight'}
+            style={styles.background}
+          />
+        ) : (
+          <View style={[styles.background, styles.opaque]} />
+        )}
+        {routes.map((route) => (
+          <NavItem key={route.name} route={route} isActive={route.name === activeName} />
+        ))}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyleHook(({ colors, tints, shadows }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SPACING.lg,

@@ -42,7 +42,13 @@ function createTheme({ isDark, neutrals, hues, tintAlpha }) {
   const tints = Object.entries(hues).map(([hue, color]) => [hue, color + tintAlpha]);
   return {
     isDark,
-    colors: { ...neutrals, ...hues, ...HERO_COLORS, transparent: '#00000000' },
+    colors: {
+      ...neutrals,
+      ...hues,
+      ...HERO_COLORS,
+      transparent: '#00000000',
+      clearPage: `${neutrals.page}00`,
+    },
     tints: Object.fromEntries(tints),
     shadows: SHADOWS,
   };

@@ -13,7 +13,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { runProviderAction, useSignInProviders } from './use-sign-in-providers';
@@ -29,14 +29,17 @@ import { SurfaceCard } from '../../components/SurfaceCard';
 import { useOpenRoute } from '../../navigation/routes';
 import { RADII, SPACING, useTheme } from '../../theme';
 
+// On a shorter screen the highlights would push the consent checkbox out of view.
+const MIN_HEIGHT_WITH_HIGHLIGHTS = 720;
 const HIGHLIGHT_ICONS = { calculators: Calculator, benefits: Gift, assistants: Scale };
 
 function BrandIntro() {
   const { t } = useTranslation();
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_WITH_HIGHLIGHTS;
   return (
     <Column gap="xl" style={styles.intro}>
       <Column gap="sm" align="flex-start">
-        <BrandMark size={72} isOnHero />
+        <BrandMark size={isShortScreen ? 48 : 72} isOnHero />
         <AppText role="heading" variant="display" tone="onHero">
           {t('app.name')}
         </AppText>
@@ -44,16 +47,18 @@ function BrandIntro() {
           {t('app.tagline')}
         </AppText>
       </Column>
-      <Column>
-        {Object.entries(HIGHLIGHT_ICONS).map(([name, icon]) => (
-          <Row key={name}>
-            <Icon icon={icon} tone="onHero" />
-            <AppText variant="small" tone="onHero" style={styles.fill}>
-              {t(`account.signIn.highlights.${name}`)}
-            </AppText>
-          </Row>
-        ))}
-      </Column>
+      {!isShortScreen && (
+        <Column>
+          {Object.entries(HIGHLIGHT_ICONS).map(([name, icon]) => (
+            <Row key={name}>
+              <Icon icon={icon} tone="onHero" />
+              <AppText variant="small" tone="onHero" style={styles.fill}>
+                {t(`account.signIn.highlights.${name}`)}
+              </AppText>
+            </Row>
+          ))}
+        </Column>
+      )}
     </Column>
   );
 }

@@ -16,7 +16,7 @@ export function CityChip() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const saveCity = (nextCityCode) => updateProfile({ cityCode: nextCityCode });
   const locate = useLocateCity({ onSuccess: saveCity, onError: () => setIsPickerOpen(true) });
-  const prompt = locate.isPending ? t('home.locating') : t('city.choose');
+  const prompt = locate.isPending ? t('home.locating') : t('home.chooseCity');
   return (
     <>
       <Chip
