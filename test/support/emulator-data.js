@@ -34,11 +34,12 @@ export function readDocuments(collectionPath, ...filters) {
 
 /** Merges fields into documents, given as `{ [path]: fields }`. */
 export function writeDocuments(fieldsByPath, projectId = PROJECT_ID) {
-  return withDatabase(projectId, (db) => {
-    const batch = firestore.writeBatch(db);
-    for (const [path, fields] of Object.entries(fieldsByPath)) {
-      batch.set(firestore.doc(db, path), fields, { merge: true });
-    }
-    return batch.commit();
-  });
+  // Unlike a batch, a transaction is retried when a parallel test's function holds a lock.
+  return withDatabase(projectId, (db) =>
+    firestore.runTransaction(db, async (transaction) => {
+      for (const [path, fields] of Object.entries(fieldsByPath)) {
+        transaction.set(firestore.doc(db, path), fields, { merge: true });
+      }
+    }),
+  );
 }

@@ -16,7 +16,7 @@ export async function captureEmployeeHome(driver, { accounts }) {
   await driver.capture('home-drawer');
   await driver.press('设置');
   await driver.press('注销账号');
-  await driver.waitForText('福利余额');
+  await driver.waitForText('请用完后再注销');
   await driver.capture('account-deletion-blocked');
   for (const [name, routeName] of Object.entries(HUBS)) {
     await driver.open(routeName);
