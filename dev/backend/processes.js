@@ -35,6 +35,7 @@ export async function findFreePorts() {
 /** Runs a command to its end with the terminal attached. Returns its exit code. */
 export async function runCommand(command, commandArguments, options) {
   const child = spawn(command, commandArguments, { stdio: 'inherit', ...options });
+  process.once('exit', () => child.kill());
   const [exitCode] = await once(child, 'exit');
   return exitCode ?? 1;
 }

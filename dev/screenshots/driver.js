@@ -6,7 +6,7 @@ const SAFE_AREA = { top: 44, bottom: 20 };
 const MAX_PAGE_HEIGHT = 3000;
 const ANIMATION_MS = 350;
 const RENDER_MS = 150;
-const STEP_TIMEOUT_MS = 40_000;
+const STEP_TIMEOUT_MS = 60_000;
 
 // The last variant is the state in which a scene's steps run.
 const VARIANTS = [

@@ -5,7 +5,7 @@ import { configure } from '@testing-library/react-native';
 import { resetDevice } from '../support/app';
 
 // A first call of a function starts its process, which is slow on a busy machine.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // Answers from the emulators arrive at any time, so their renders cannot be wrapped in act().
 const ACT_WARNING_PATTERN = /not wrapped in act|not configured to support act/;

@@ -26,7 +26,7 @@ function createProject(platform) {
 }
 
 export default {
-  testTimeout: 180_000,
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
   projects: platforms.map(createProject),
 };

@@ -38,7 +38,7 @@ export function ChatPage({ list, renderMessage, welcome, children, ...frameProps
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: SPACING.lg },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   messages: { gap: SPACING.md, padding: SPACING.lg },
   // The list is inverted, so its end is the top of the screen.
   topAligned: { flexGrow: 1, justifyContent: 'flex-end' },
