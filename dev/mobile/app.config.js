@@ -4,5 +4,4 @@ const { name, slug, version, scheme, userInterfaceStyle } = require('../../mobil
 module.exports = {
   ...{ name, slug, version, scheme, userInterfaceStyle },
   platforms: ['ios', 'android', 'web'],
-  icon: '../../mobile/assets/icon.png',
 };
