@@ -1,9 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/Button';
 import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 
@@ -35,6 +37,20 @@ export function AttachmentRow({ file: { name, sizeBytes }, trailing }) {
       {trailing}
     </Row>
   );
+}
+
+export function RemovableAttachmentRow({ file, onRemove }) {
+  const { t } = useTranslation();
+  const removeButton = (
+    <IconButton
+      icon={X}
+      label={t('advisers.attachment.remove')}
+      tone="tertiary"
+      isPlain
+      onPress={onRemove}
+    />
+  );
+  return <AttachmentRow file={file} trailing={removeButton} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,12 +7,13 @@ import { MessagesScreen } from './MessagesScreen';
 import { useUnreadCount } from './use-threads';
 
 export { AdviserRow } from './AdviserRow';
-export { AttachmentRow } from './AttachmentRow';
+export { RemovableAttachmentRow } from './AttachmentRow';
 export { OrderStatusBadge } from './OrderStatusBadge';
 export { ServiceTile } from './ServiceTile';
 export { ThreadChat } from './ThreadChat';
 export { ThreadRow } from './ThreadRow';
-export { pickAttachment, useOutbox } from './use-outbox';
+export { useAttachmentPicker } from './use-attachment-picker';
+export { useOutbox } from './use-outbox';
 export {
   useClientFilter,
   useOrderEventText,

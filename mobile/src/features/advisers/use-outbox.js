@@ -1,5 +1,4 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
-import { AppError, assertUploadSize } from '@xincheng/domain';
 import { randomUUID } from 'expo-crypto';
 import { useCallback } from 'react';
 
@@ -9,15 +8,6 @@ import { readUpload } from '../../data/use-upload';
 
 const MUTATION_KEY = ['sendMessage'];
 const UPLOAD_TIMEOUT_MS = 180_000;
-
-/** Resolves to the file that the user picks, or to null. A file that cannot be sent is refused. */
-export async function pickAttachment(files) {
-  const [file] = await files.pickFiles({});
-  if (!file) return null;
-  assertUploadSize(file.sizeBytes);
-  if (file.sizeBytes === 0) throw new AppError('attachment_empty', 'The picked file has 0 bytes');
-  return file;
-}
 
 /**
  * Holds the messages of `threadId` that the server has not confirmed, oldest first, as `entries` of

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { getOrderThreadId } from '@xincheng/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -11,23 +10,17 @@ import { TextButton } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useFormat } from '../../i18n/use-format';
-import { useServices } from '../../services/context';
-import { pickAttachment, useOutbox } from '../advisers';
+import { useAttachmentPicker, useOutbox } from '../advisers';
 
 /** The order's materials list. A missing file is uploaded from here into the order's chat. */
 export function OrderMaterials({ order, canUpload }) {
   const { t } = useTranslation();
   const { localizeText } = useFormat();
-  const { files } = useServices();
   const outbox = useOutbox(getOrderThreadId(order.id));
   const openOrderRoute = useOpenOrderRoute(order.id);
-  const picker = useMutation({
-    mutationFn: () => pickAttachment(files),
-    onSuccess(file, { id: materialId, label }) {
-      if (!file) return;
-      outbox.addEntry({ text: localizeText(label), file, materialId });
-      openOrderRoute('OrderChat');
-    },
+  const picker = useAttachmentPicker((file, { id: materialId, label }) => {
+    outbox.addEntry({ text: localizeText(label), file, materialId });
+    openOrderRoute('OrderChat');
   });
 
   function renderMaterial(material) {
