@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   multiline: {
     minHeight: 112,
     maxHeight: 220,
-    paddingVertical: SPACING.xs,
+    marginVertical: SPACING.xs,
     textAlignVertical: 'top',
   },
 });

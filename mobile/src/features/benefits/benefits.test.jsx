@@ -165,7 +165,7 @@ describe('a batch', () => {
     await partner.setBehavior(employees[1].id, { grants: 'reject' });
     await grant(100_00);
     await openRoute('Workspace');
-    await expectText('节日福利有 1 笔未成功');
+    await expectText('「节日福利」有 1 笔未成功');
     await press('处理');
     await press('重发');
     await press('不重发，也不再提醒');
