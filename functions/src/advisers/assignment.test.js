@@ -90,6 +90,12 @@ test('a company’s admin cannot be made an adviser', async () => {
   await expect(grantAdviserRole(admin.id)).rejects.toThrow('use a separate staff account');
 });
 
+test("a wallet's owner is refused the adviser role", async () => {
+  const user = await server.createUser();
+  await db.doc(`Wallet/${user.id}`).set({ ownerId: user.id });
+  await expect(grantAdviserRole(user.id)).rejects.toThrow('owns a wallet');
+});
+
 test('an adviser cannot delete their account', async () => {
   const adviser = await createAdviser();
   expect(await adviser.call('listDeletionBlockers')).toEqual([{ code: 'adviser_role' }]);

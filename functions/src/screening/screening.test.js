@@ -62,6 +62,13 @@ describe('adding resumes', () => {
     expect((await listCandidates()).map(({ name }) => name)).toEqual(['赵晓雯', '周航', '孙立']);
   });
 
+  test('takes no resume text into the plain name when it finds no name', async () => {
+    const { name } = await addCandidate(
+      '出生日期：1990-05-01\n三年招聘经验，熟悉劳动合同法，熟练使用Excel。',
+    );
+    expect(name).toMatch(/^#[0-9a-f]{6}$/);
+  });
+
   test('continues after a bad file and names its cause', async () => {
     const badFile = toUpload('scan.pdf', await createPdf(['']));
     const results = await addResumes(admin, jobId, [{ file: badFile }, { text: HR_RESUMES[0] }]);

@@ -6,9 +6,9 @@ import { SERVICES } from '../../../content/services/index.js';
 import { createServer } from '../../../dev/backend/server.js';
 import { publish as publishServices } from '../../../scripts/publishers/services.js';
 import { publish as publishSubsidies } from '../../../scripts/publishers/subsidies.js';
-import { assignAdviser, placeOrder } from '../../../test/support/advisers.js';
+import { assignAdviser, placeOrder, sendMessage } from '../../../test/support/advisers.js';
 import { grantAiConsent } from '../../../test/support/ai.js';
-import { addEmployee, createCompany } from '../../../test/support/company.js';
+import { addCompanyAdmin, addEmployee, createCompany } from '../../../test/support/company.js';
 import { findLibraryEntry } from '../legal/index.js';
 import { findRecord, getToday } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
@@ -205,6 +205,17 @@ describe('a case summary', () => {
     await client.call('setAiConsent', { isGranted: false });
     await draftSummary();
     expect(llmClient.getLastRequest(adviser.id).input).toEqual({});
+  });
+
+  test("leaves out a co-admin's messages", async () => {
+    const companyId = await createCompany(client);
+    const coAdmin = await server.createUser();
+    await addCompanyAdmin(client, coAdmin);
+    await assignAdviser(adviser, { companyId });
+    orderId = await placeOrder(client, { serviceId: 'payroll', companyId, note: '下月开始' });
+    await sendMessage(coAdmin, `order_${orderId}`, { text: '我的月薪是两万' });
+    await draftSummary();
+    expect(llmClient.getLastRequest(adviser.id).input.conversation).toBe('client: 下月开始');
   });
 
   test('is refused to the client', async () => {
