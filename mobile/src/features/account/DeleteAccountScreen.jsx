@@ -26,7 +26,12 @@ function BlockerNotice({ blocker }) {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
   const replace = { ...blocker, amount: formatAmount(blocker.amountFen ?? 0) };
-  return <Notice hue="warning" message={t(`deletionBlockers.${blocker.code}`, { replace })} />;
+  return (
+    <Notice
+      hue="warning"
+      message={t(`deletionBlockers.${blocker.code}`, { count: blocker.count, replace })}
+    />
+  );
 }
 
 export function DeleteAccountScreen() {
