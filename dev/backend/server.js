@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { AppError } from '@xincheng/domain';
 
+import { retryClosedTransactions } from './transaction-retry.js';
 import { initializeUser } from './users.js';
 import { createFunctions } from '../../functions/src/create-functions.js';
 import { auth } from '../../functions/src/platform/firebase.js';
 import { createFakeDependencies } from '../../test/fakes/server-dependencies.js';
+
+retryClosedTransactions();
 
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
 

@@ -46,7 +46,13 @@ export async function ensureAdviser(clientPath) {
   await db.runTransaction(async (transaction) => {
     const currentClient = await getRecord(clientReference, transaction);
     if (await findAdviser(currentClient.advisorId, transaction)) return;
-    await moveClient(transaction, clientPath, await findAdviser(candidateId, transaction));
+    const adviser = await findAdviser(candidateId, transaction);
+    // A new client has no threads, and querying for them would make concurrent sign-ups contend.
+    if (currentClient.advisorId === undefined) {
+      transaction.update(clientReference, { advisorId: adviser?.id ?? null });
+    } else {
+      await moveClient(transaction, clientPath, adviser);
+    }
   });
 }
 
