@@ -79,9 +79,9 @@ export function createLiveRecords({ firebase, queryClient, userId }) {
         queryClient.setQueryData(queryKey, { ...data, records });
       }
       // The rules refuse a listener on a document that does not exist yet, and that refusal may
-      // arrive after the create is applied.
+      // arrive after the create is applied. A first result still on its way may predate the edit.
       const isCreated = edit.action === 'create' && recordQuery.id === edit.recordId;
-      if (isCreated || data?.errorCode) restart(recordQuery);
+      if (isCreated || !data?.records || data.errorCode) restart(recordQuery);
     }
   }
 
