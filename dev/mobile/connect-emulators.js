@@ -2,6 +2,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
+import { withListenerResync } from './listener-resync';
 import { createFirebaseClient } from '../../mobile/src/data/firebase-client';
 import { PROJECT_ID } from '../backend/ports';
 
@@ -10,5 +11,7 @@ export function createEmulatorClient({ host, ports, persistence, projectId = PRO
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
-  return firebase;
+  const origin = `http://${host}:${ports.firestore}`;
+  const listenToRecords = withListenerResync(firebase.listenToRecords, { origin, projectId });
+  return { ...firebase, listenToRecords };
 }

@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppError, toLocalDate } from '@xincheng/domain';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { terminate } from 'firebase/firestore';
+import { doc, getDocFromServer, terminate } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
 import { getEmulatorPorts } from '../../dev/backend/users';
@@ -66,6 +66,9 @@ export async function closeApp() {
   const { view, firebase } = runningApp;
   runningApp = null;
   view.unmount();
+  // The emulator keeps running a terminated client's queries after every write. An answer to a
+  // later request on the same stream shows that it has removed them.
+  await getDocFromServer(doc(firebase.db, 'CityPolicy/none'));
   await terminate(firebase.db);
   await deleteApp(firebase.app);
 }

@@ -4,6 +4,8 @@ import { initializeAuth } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
+import { listenToRecords } from './firestore-listeners';
+
 const CALL_TIMEOUT_MS = 70_000;
 
 /** The server's errors carry their code in `details`. Without one, the outcome is unknown. */
@@ -32,5 +34,12 @@ export function createFirebaseClient({ options, persistence, firestoreHost, func
     }
   }
 
-  return { app, auth, db, functions, callFunction };
+  return {
+    app,
+    auth,
+    db,
+    functions,
+    callFunction,
+    listenToRecords: (recordQuery, handlers) => listenToRecords(db, recordQuery, handlers),
+  };
 }

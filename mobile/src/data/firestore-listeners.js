@@ -25,7 +25,7 @@ function listenToServer(target, onData, onError) {
   );
 }
 
-export function listenToDocument(db, recordQuery, { onData, onError }) {
+function listenToDocument(db, recordQuery, { onData, onError }) {
   const reference = doc(db, recordQuery.collection, recordQuery.id);
   const stop = listenToServer(reference, (documents) => onData(documents, false), onError);
   return { stop, loadMore() {} };
@@ -35,7 +35,7 @@ export function listenToDocument(db, recordQuery, { onData, onError }) {
  * Listens to a query page by page. The last page has a limit and each earlier page has fixed
  * cursors, so that all pages stay live and no document falls between two of them.
  */
-export function listenToPages(db, recordQuery, { onData, onError }) {
+function listenToPages(db, recordQuery, { onData, onError }) {
   const { filters = [], orderBy: order, pageSize = LIMITS.pageSize } = recordQuery;
   const baseQuery = query(
     collection(db, recordQuery.collection),
@@ -75,4 +75,10 @@ export function listenToPages(db, recordQuery, { onData, onError }) {
 
   appendPage(null);
   return { loadMore, stop: () => pages.forEach((page) => page.stop()) };
+}
+
+/** Listens to the document or the list that `recordQuery` names. Returns `{ loadMore, stop }`. */
+export function listenToRecords(db, recordQuery, handlers) {
+  const listen = recordQuery.id ? listenToDocument : listenToPages;
+  return listen(db, recordQuery, handlers);
 }

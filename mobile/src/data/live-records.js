@@ -1,6 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
 
-import { listenToDocument, listenToPages } from './firestore-listeners';
 import { overlayEdit } from './overlay-edits';
 import { createRecordDecryptor, toPlainRecords } from './record-decryption';
 
@@ -36,8 +35,7 @@ export function createLiveRecords({ firebase, queryClient, userId }) {
     }
 
     setData((data) => data && { ...data, errorCode: undefined });
-    const listen = recordQuery.id ? listenToDocument : listenToPages;
-    const listener = listen(firebase.db, recordQuery, { onData, onError });
+    const listener = firebase.listenToRecords(recordQuery, { onData, onError });
     return {
       loadMore: listener.loadMore,
       stop() {
