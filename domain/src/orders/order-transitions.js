@@ -16,6 +16,7 @@ const isFree = (order) => order.pricing === 'free';
 const isTransferReported = (order) => order.isTransferReported;
 const hasNoTransferInFlight = (order) => !order.isTransferReported;
 const canSendTransfer = (order) => isOrderPaymentDue(order) && hasNoTransferInFlight(order);
+const canReceiveTransfer = (order) => isOrderPaymentDue(order) || isTransferReported(order);
 
 /**
  * Who may move an order from which status to which, as `[actor, action, from, to, condition]`.
@@ -28,8 +29,8 @@ const ORDER_TRANSITIONS = [
 
   ['adviser', 'quote', UNPAID_STATUSES, 'quoted', isPriceOpen],
   ['adviser', 'confirm_transfer', UNPAID_STATUSES, 'paid', isOrderPaymentDue],
-  ['adviser', 'confirm_transfer', ['cancelled'], null, isOrderPaymentDue],
   ['adviser', 'confirm_transfer', ['paid', 'in_progress', 'done'], null, isTransferReported],
+  ['adviser', 'confirm_transfer', ['cancelled'], null, canReceiveTransfer],
   ['adviser', 'reject_transfer', ORDER_STATUSES, null, isTransferReported],
   ['adviser', 'start', ['submitted'], 'in_progress', isFree],
   ['adviser', 'start', ['paid'], 'in_progress'],

@@ -101,6 +101,13 @@ test('a transfer that arrives after a store payment is owed back', () => {
   });
 });
 
+test('a reported transfer is owed back after a store refund has cancelled the order', () => {
+  expect(buildOrder('fixed', REPORT, PAY, REVOKE, CONFIRM).refunds).toMatchObject([
+    { method: 'store', status: 'completed' },
+    { method: 'transfer', status: 'pending' },
+  ]);
+});
+
 test('the store’s refund completes the pending one instead of adding another', () => {
   expect(buildOrder('fixed', PAY, CANCEL, REVOKE).refunds).toMatchObject([{ status: 'completed' }]);
 });
