@@ -20,8 +20,9 @@ import {
   stampAt,
   wallets,
 } from './store.js';
+import { findAdviser } from '../advisers/index.js';
 import { consumeInviteAttempt, generateInviteCode, hashInviteCode } from '../company/index.js';
-import { getCompanyReference, requireCompanyAdmin } from '../platform/access.js';
+import { assertAccess, getCompanyReference, requireCompanyAdmin } from '../platform/access.js';
 import { findRecord, findRecords, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
@@ -162,6 +163,8 @@ function linkWallet(transaction, { userId, company, employee, wallet, now }) {
 
 /** Links the caller to the invited employee's wallet. A repeat by the same caller succeeds. */
 export async function joinWallet({ cipher, getNow }, { userId, input }) {
+  // An adviser obtains codes by relinking, so must not be able to redeem one.
+  assertAccess(!(await findAdviser(userId)), userId, 'a wallet');
   await consumeAttempt(userId, getNow());
   return db.runTransaction(async (transaction) => {
     const { invite, employee } = await findInvitedEmployee(transaction, cipher, input);

@@ -1,3 +1,4 @@
+import { assignAdviser } from '../../../test/support/advisers.js';
 import { addCompanyAdmin, addEmployee, recordLifeEvent } from '../../../test/support/company.js';
 import { expectError, readRecord, setUpWalletServer } from '../../../test/support/wallet-server.js';
 import { issueInviteCode } from '../../../test/support/wallet.js';
@@ -46,6 +47,13 @@ describe('joinWallet', () => {
     const { sendCode } = await createInvitedUser();
     await sendCode();
     await expectError(sendCode({ caller: await server.createUser() }), 'wallet_invite_used');
+  });
+
+  test('refuses an adviser, who can issue codes by relinking', async () => {
+    const { companyId, sendCode } = await createInvitedUser();
+    const adviser = await server.createUser();
+    await assignAdviser(adviser, { companyId });
+    await expectError(sendCode({ caller: adviser }), 'forbidden');
   });
 
   test('refuses a code after 30 days', async () => {
