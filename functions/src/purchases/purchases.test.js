@@ -169,6 +169,22 @@ describe('a refund', () => {
     expect(await ownsPaper(user)).toBe(false);
   });
 
+  test('in Google Play is applied although an earlier one fails', async () => {
+    const orderId = await placeOrder(user, { serviceId: 'personal-insurance' });
+    const revocations = [];
+    for (const item of [{ orderId }, PAPER]) {
+      const intent = await user.call('createPurchaseIntent', item);
+      await verifyReceipt(user, { ...createFakeReceipt(intent), store: 'google' });
+      const transactionId = intent.intentId;
+      revocations.push({ transactionId, revokedAt: REVOKED_AT, decidedAt: REVOKED_AT });
+    }
+    storeClient.listRevocations = async () => revocations;
+    // An interrupted account deletion leaves an order without its thread.
+    await db.doc(`Thread/order_${orderId}`).delete();
+    await server.functions.syncPlayRefunds.run();
+    expect(await ownsPaper(user)).toBe(false);
+  });
+
   test('notification with a bad signature is answered with 400', async () => {
     storeClient.readRevocation = () => Promise.reject(new AppError('purchase_invalid_receipt'));
     expect(await handleAppStoreNotification(storeClient, 'forged')).toBe(400);

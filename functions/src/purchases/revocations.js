@@ -45,8 +45,11 @@ export async function handleAppStoreNotification(appleClient, signedPayload) {
   }
 }
 
+/** One refund's failure does not stop the others. The next run lists it again. */
 export async function syncPlayRefunds(googleClient) {
   for (const revocation of await googleClient.listRevocations()) {
-    await applyRevocation('google', revocation);
+    await applyRevocation('google', revocation).catch((error) =>
+      logError('Google Play refund failed', error),
+    );
   }
 }
