@@ -6,6 +6,7 @@ import { extractText } from './extract-text.js';
 import { defineCallable } from '../platform/callable.js';
 
 export { extractText } from './extract-text.js';
+export { countLinesWithinLimit } from './input-lines.js';
 export { reserveAiCalls, runAiTask } from './run-ai-task.js';
 
 export function createAiFeature() {

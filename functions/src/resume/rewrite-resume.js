@@ -1,11 +1,10 @@
-import { LIMITS } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { findAddedFacts } from './added-facts.js';
 import { assignSections, RESUME_SECTIONS } from './matching/resume-sections.js';
 import { HAN_PATTERN } from './matching/skills.js';
 import { splitSentences } from './matching/text-lines.js';
-import { runAiTask } from '../ai/index.js';
+import { countLinesWithinLimit, runAiTask } from '../ai/index.js';
 
 const SECTION_HEADINGS = {
   summary: { zh: '个人简介', en: 'Summary' },
@@ -40,14 +39,6 @@ Reply as {"items": [{"section": ${RESUME_SECTIONS.map((name) => `"${name}"`).joi
     ),
   }),
 };
-
-function selectModelLines(lines) {
-  let totalLength = 0;
-  return lines.filter(({ text }) => {
-    totalLength += text.length;
-    return totalLength <= LIMITS.aiInputLength;
-  });
-}
 
 /**
  * Applies the model's `items` to `lines`. A wording that adds a fact is replaced by its source, an
@@ -92,7 +83,7 @@ export async function rewriteResume({ llmClient, userId, sourceText, job }) {
     ...line,
     lineNumber: index + 1,
   }));
-  const modelLines = selectModelLines(lines);
+  const modelLines = lines.slice(0, countLinesWithinLimit(lines.map((line) => line.text)));
   // The rewrite keeps the resume's language, whatever the app's is.
   const chineseLines = lines.filter((line) => HAN_PATTERN.test(line.text));
   const language = chineseLines.length * 3 >= lines.length ? 'zh' : 'en';

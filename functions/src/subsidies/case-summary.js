@@ -1,8 +1,8 @@
-import { findCity, getOrderThreadId, LIMITS, matchOrderPolicies } from '@xincheng/domain';
+import { findCity, getOrderThreadId, matchOrderPolicies } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { listSubsidies } from './matches.js';
-import { runAiTask } from '../ai/index.js';
+import { countLinesWithinLimit, runAiTask } from '../ai/index.js';
 import { removeUnknownCitations } from '../legal/index.js';
 import { requireOrderAccess } from '../orders/index.js';
 import { assertAccess, getProfileReference } from '../platform/access.js';
@@ -25,7 +25,7 @@ Reply as {"summary", "suggestedMaterials"}.
   }),
 };
 
-/** Returns the client's typed answers and the end of the order's conversation. */
+/** Returns `{ input, isTrimmed }`: the client's typed answers and the end of the conversation. */
 async function loadClientText(cipher, order) {
   const { answers } = cipher.decryptFields(`ServiceOrder/${order.id}`, order.encrypted);
   const messages = await listRecords(
@@ -39,8 +39,14 @@ async function loadClientText(cipher, order) {
     .filter(({ senderId }) => [order.ownerId, order.advisorId].includes(senderId))
     .filter(({ text, attachment }) => text || attachment)
     .map(({ senderRole, text, attachment }) => `${senderRole}: ${text || `[${attachment.name}]`}`);
-  const conversation = lines.reverse().join('\n').slice(-LIMITS.aiInputLength);
-  return { answers: Object.values(answers).join('\n'), conversation };
+  const newestLines = lines.slice(0, countLinesWithinLimit(lines));
+  return {
+    input: {
+      answers: Object.values(answers).join('\n'),
+      conversation: newestLines.toReversed().join('\n'),
+    },
+    isTrimmed: newestLines.length < lines.length,
+  };
 }
 
 /**
@@ -53,6 +59,9 @@ export async function draftCaseSummary({ cipher, llmClient, userId, input }) {
   assertAccess(role === 'adviser', userId, `the case summary of ${order.id}`);
   const owner = await findRecord(getProfileReference(order.ownerId));
   const hasClientText = Boolean(owner?.aiConsentedAt);
+  const clientText = hasClientText
+    ? await loadClientText(cipher, order)
+    : { input: {}, isTrimmed: false };
   const { matches, citations } = matchOrderPolicies(order, await listSubsidies(), getToday());
   const materials = order.materials.map((item) => ({ ...item, label: item.label[language] }));
 
@@ -61,7 +70,7 @@ export async function draftCaseSummary({ cipher, llmClient, userId, input }) {
     userId,
     language,
     task: CASE_SUMMARY_TASK,
-    input: hasClientText ? await loadClientText(cipher, order) : {},
+    input: clientText.input,
     context: {
       service: order.serviceName[language],
       status: order.status,
@@ -84,5 +93,5 @@ export async function draftCaseSummary({ cipher, llmClient, userId, input }) {
       .slice(0, MAX_SUGGESTION_COUNT),
     hasClientText,
   };
-  return { status, result: draft, isTrimmed };
+  return { status, result: draft, isTrimmed: isTrimmed || clientText.isTrimmed };
 }

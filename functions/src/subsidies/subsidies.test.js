@@ -218,6 +218,24 @@ describe('a case summary', () => {
     expect(llmClient.getLastRequest(adviser.id).input.conversation).toBe('client: 下月开始');
   });
 
+  describe('of a conversation over the input limit', () => {
+    // The last 8,000 characters start at the seventh digit of the identity number.
+    beforeEach(async () => {
+      for (const text of ['身份证310101199003071234', '甲'.repeat(3985), '乙'.repeat(3985)]) {
+        await sendMessage(client, `order_${orderId}`, { text });
+      }
+    });
+
+    test('sends no part of an identity number', async () => {
+      await draftSummary();
+      expect(llmClient.getLastRequest(adviser.id).input.conversation).not.toContain('19900307');
+    });
+
+    test('reports that the input was trimmed', async () => {
+      expect(await draftSummary()).toMatchObject({ status: 'ok', isTrimmed: true });
+    });
+  });
+
   test('is refused to the client', async () => {
     await expect(draftSummary(client)).rejects.toMatchObject({ code: 'forbidden' });
   });
