@@ -31,7 +31,7 @@ export function toNumberedParagraphs(items) {
 }
 
 /** Numbers a contract's clauses, `[heading, ...paragraphs]`. One without a paragraph is left out. */
-export function toClauses(clauses) {
+function toClauses(clauses) {
   return clauses
     .map((clause) => clause.filter(Boolean))
     .filter((clause) => clause.length > 1)
@@ -44,6 +44,22 @@ export function toClauses(clauses) {
 export function formatChineseDay(day) {
   const { year, month, dayOfMonth } = splitDay(day);
   return `${year}年${month}月${dayOfMonth}日`;
+}
+
+/**
+ * Returns the blocks of a two-party contract. The first party seals it, and `secondPartyMark` says
+ * how the other executes it: 盖章 (seal) or 签名 (signature).
+ */
+export function draftContract({ title, partyLines, preamble, clauses, secondPartyMark, signDate }) {
+  return [
+    toTitle(title),
+    ...partyLines.map(toLine),
+    toParagraph(preamble),
+    ...toClauses(clauses),
+    toSignature(`甲方（盖章）：${BLANK}`),
+    toSignature(`乙方（${secondPartyMark}）：${BLANK}`),
+    toSignature(`签订日期：${formatChineseDay(signDate)}`),
+  ];
 }
 
 export function citeArticle(statuteSlug, articleNumber) {

@@ -3,15 +3,11 @@ import { addDaysToDay, addMonthsToDay, splitDay } from '../../core/days.js';
 import {
   BLANK,
   citeArticle,
+  draftContract,
   formatAmountText,
   formatChineseDay,
   LABOR_CONTRACT_LAW,
   splitParagraphs,
-  toClauses,
-  toLine,
-  toParagraph,
-  toSignature,
-  toTitle,
 } from '../drafting.js';
 
 /** A period ends the day before its anniversary, or on the last day of a month that has none. */
@@ -91,9 +87,9 @@ function draftClauses(fields) {
 }
 
 export function draftEmploymentContract(fields) {
-  return [
-    toTitle('劳动合同'),
-    ...[
+  return draftContract({
+    title: '劳动合同',
+    partyLines: [
       `甲方（用人单位）：${fields.employerName}`,
       `统一社会信用代码：${fields.creditCode ?? BLANK}`,
       `法定代表人或主要负责人：${fields.representative}`,
@@ -101,13 +97,10 @@ export function draftEmploymentContract(fields) {
       `乙方（劳动者）：${fields.employeeName}`,
       `身份证件号码：${fields.idNumber ?? BLANK}`,
       `住址：${fields.employeeAddress ?? BLANK}`,
-    ].map(toLine),
-    toParagraph('甲乙双方根据《中华人民共和国劳动合同法》等法律法规，经平等协商，自愿订立本合同。'),
-    ...toClauses(draftClauses(fields)),
-    ...[
-      `甲方（盖章）：${BLANK}`,
-      `乙方（签名）：${BLANK}`,
-      `签订日期：${formatChineseDay(fields.signDate)}`,
-    ].map(toSignature),
-  ];
+    ],
+    preamble: '甲乙双方根据《中华人民共和国劳动合同法》等法律法规，经平等协商，自愿订立本合同。',
+    clauses: draftClauses(fields),
+    secondPartyMark: '签名',
+    signDate: fields.signDate,
+  });
 }

@@ -1,16 +1,11 @@
 import { LIMITS } from '../../core/limits.js';
 import {
-  BLANK,
   citeArticle,
+  draftContract,
   formatAmountText,
   formatChineseDay,
   formatFormalAmount,
   splitParagraphs,
-  toClauses,
-  toLine,
-  toParagraph,
-  toSignature,
-  toTitle,
 } from '../drafting.js';
 import {
   defineAddressField,
@@ -23,7 +18,7 @@ import {
   SIGN_DATE_FIELD,
 } from '../fields.js';
 
-const CODE = 'civil-code-contracts';
+const CIVIL_CODE = 'civil-code-contracts';
 // Article 586 of the Civil Code.
 const MAX_DEPOSIT_PERCENT = 20;
 
@@ -47,16 +42,16 @@ function draftClauses(fields) {
     [
       '交付',
       `甲方应于${formatChineseDay(fields.deliveryDate)}前（含当日）将货物送至${fields.deliveryAddress}。`,
-      `货物的所有权自乙方签收时转移；毁损、灭失的风险依据${citeArticle(CODE, 604)}同时转移。`,
+      `货物的所有权自乙方签收时转移；毁损、灭失的风险依据${citeArticle(CIVIL_CODE, 604)}同时转移。`,
     ],
     [
       '验收',
-      `乙方应在签收后${fields.inspectionDays}日内检验数量和质量，有异议的应书面提出；逾期未提出的，依据${citeArticle(CODE, 621)}视为验收合格。异议成立的，甲方应及时补足、修理或更换。`,
+      `乙方应在签收后${fields.inspectionDays}日内检验数量和质量，有异议的应书面提出；逾期未提出的，依据${citeArticle(CIVIL_CODE, 621)}视为验收合格。异议成立的，甲方应及时补足、修理或更换。`,
     ],
     [
       '付款',
       depositFen &&
-        `乙方应在本合同生效后5日内支付定金${formatFormalAmount(depositFen)}。合同履行后定金抵作价款；一方违约致使合同目的不能实现的，依据${citeArticle(CODE, 587)}处理。`,
+        `乙方应在本合同生效后5日内支付定金${formatFormalAmount(depositFen)}。合同履行后定金抵作价款；一方违约致使合同目的不能实现的，依据${citeArticle(CIVIL_CODE, 587)}处理。`,
       `乙方应在验收合格后${fields.paymentDays}日内以银行转账方式付清${depositFen ? '余款' : '全部价款'}，甲方应开具合法有效的发票。`,
     ],
     [
@@ -66,7 +61,7 @@ function draftClauses(fields) {
     ],
     [
       '不可抗力',
-      `因不可抗力无法履行的一方，应及时通知对方并提供证明，依据${citeArticle(CODE, 590)}在受影响的范围内免除责任。`,
+      `因不可抗力无法履行的一方，应及时通知对方并提供证明，依据${citeArticle(CIVIL_CODE, 590)}在受影响的范围内免除责任。`,
     ],
     ['补充约定', ...splitParagraphs(fields.additionalTerms)],
     [
@@ -78,22 +73,19 @@ function draftClauses(fields) {
 }
 
 function draftBlocks(fields) {
-  return [
-    toTitle('买卖合同'),
-    ...[
+  return draftContract({
+    title: '买卖合同',
+    partyLines: [
       `甲方（出卖人）：${fields.sellerName}`,
       `住所：${fields.sellerAddress}`,
       `乙方（买受人）：${fields.buyerName}`,
       `住所：${fields.buyerAddress}`,
-    ].map(toLine),
-    toParagraph('甲乙双方根据《中华人民共和国民法典》，经平等协商，就货物买卖事宜订立本合同。'),
-    ...toClauses(draftClauses(fields)),
-    ...[
-      `甲方（盖章）：${BLANK}`,
-      `乙方（盖章）：${BLANK}`,
-      `签订日期：${formatChineseDay(fields.signDate)}`,
-    ].map(toSignature),
-  ];
+    ],
+    preamble: '甲乙双方根据《中华人民共和国民法典》，经平等协商，就货物买卖事宜订立本合同。',
+    clauses: draftClauses(fields),
+    secondPartyMark: '盖章',
+    signDate: fields.signDate,
+  });
 }
 
 export const salesAgreement = {
