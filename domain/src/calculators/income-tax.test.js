@@ -53,7 +53,7 @@ describe('cumulative withholding', () => {
 });
 
 describe('a year-end bonus', () => {
-  const calculate = (input) => calculateBonusTax({ year: 2027, ...input }, bundledPolicy);
+  const calculateBonus = (input) => calculateBonusTax({ year: 2027, ...input }, bundledPolicy);
 
   test.each([
     [36_000, 1_080_00],
@@ -63,7 +63,7 @@ describe('a year-end bonus', () => {
     [150_000, 28_590_00],
     [1_200_000, 524_840_00],
   ])('of %i is taxed %i fen separately', (bonusYuan, expectedFen) => {
-    expect(calculate({ bonusFen: bonusYuan * 100 }).separateTaxFen).toBe(expectedFen);
+    expect(calculateBonus({ bonusFen: bonusYuan * 100 }).separateTaxFen).toBe(expectedFen);
   });
 
   test.each([
@@ -74,22 +74,24 @@ describe('a year-end bonus', () => {
     [660_001, 706_538_46],
     [960_001, 1_120_000_00],
   ])('of %i is in a loss zone that ends at %i fen', (bonusYuan, expectedFen) => {
-    expect(calculate({ bonusFen: bonusYuan * 100 }).lossZone.breakEvenFen).toBe(expectedFen);
+    expect(calculateBonus({ bonusFen: bonusYuan * 100 }).lossZone.breakEvenFen).toBe(expectedFen);
   });
 
   test.each([36_000, 38_567])('of %i is in no loss zone', (bonusYuan) => {
-    expect(calculate({ bonusFen: bonusYuan * 100 }).lossZone).toBeNull();
+    expect(calculateBonus({ bonusFen: bonusYuan * 100 }).lossZone).toBeNull();
   });
 
   test('is cheaper combined when deductions are left over', () => {
-    expect(calculate({ bonusFen: 30_000_00, otherTaxableIncomeFen: -20_000_00 })).toMatchObject({
+    expect(
+      calculateBonus({ bonusFen: 30_000_00, otherTaxableIncomeFen: -20_000_00 }),
+    ).toMatchObject({
       cheaperMethod: 'combined',
       taxFen: 300_00,
     });
   });
 
   test('cannot be taxed separately after 2027', () => {
-    expect(calculate({ bonusFen: 36_000_00, year: 2028 }).separateTaxFen).toBeNull();
+    expect(calculateBonus({ bonusFen: 36_000_00, year: 2028 }).separateTaxFen).toBeNull();
   });
 });
 

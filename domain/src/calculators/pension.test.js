@@ -50,12 +50,12 @@ describe('calculatePensionGap', () => {
     accountBalanceFen: 117_000_00,
     targetIncomeFen: 10_000_00,
   };
-  const calculate = (input) =>
+  const calculateGap = (input) =>
     calculatePensionGap({ ...BEIJING_EMPLOYEE, ...input }, bundledPolicy);
 
   test('uses the years and balance as entered when paying stops', () => {
     // 12,049 × (1 + 1) ÷ 2 × 20 × 1% and 117,000 ÷ 117.
-    expect(calculate({ stopsPayingNow: true }).estimate.benefit).toMatchObject({
+    expect(calculateGap({ stopsPayingNow: true }).estimate.benefit).toMatchObject({
       basicPensionFen: 2_409_80,
       accountPensionFen: 1_000_00,
     });
@@ -63,26 +63,29 @@ describe('calculatePensionGap', () => {
 
   test('adds the remaining 257 months to the years and the balance', () => {
     // 117,000 + 12,116 × 8% × 257.
-    expect(calculate().estimate).toMatchObject({ contributionMonths: 497, balanceFen: 366_104_96 });
+    expect(calculateGap().estimate).toMatchObject({
+      contributionMonths: 497,
+      balanceFen: 366_104_96,
+    });
   });
 
   test('spreads 20 years of the gap over the remaining months', () => {
     // (10,000 − 3,409.80) × 240 ÷ 257.
-    expect(calculate({ stopsPayingNow: true })).toMatchObject({
+    expect(calculateGap({ stopsPayingNow: true })).toMatchObject({
       gapFen: 6_590_20,
       monthlySavingFen: 6_154_27,
     });
   });
 
   test('pays no monthly pension below the minimum period', () => {
-    expect(calculate({ stopsPayingNow: true, contributionYears: 18 }).estimate).toMatchObject({
+    expect(calculateGap({ stopsPayingNow: true, contributionYears: 18 }).estimate).toMatchObject({
       pensionFen: 0,
       missingMonths: 24,
     });
   });
 
   test("bases a flexible worker on the city's floor", () => {
-    expect(calculate({ category: 'flexible' })).toMatchObject({
+    expect(calculateGap({ category: 'flexible' })).toMatchObject({
       baseFen: 7_270_00,
       flexibleCost: { pensionFen: 1_454_00, medicalFen: 584_92 },
     });
@@ -90,9 +93,9 @@ describe('calculatePensionGap', () => {
 
   test('adds a transitional pension for work before personal accounts', () => {
     // 12,049 × 1 × 8.5 years × 1%.
-    expect(calculate({ birthDate: '1970-01-10', workStartYear: 1990 }).transitional.amountFen).toBe(
-      1_024_17,
-    );
+    expect(
+      calculateGap({ birthDate: '1970-01-10', workStartYear: 1990 }).transitional.amountFen,
+    ).toBe(1_024_17);
   });
 
   test.each([
@@ -101,12 +104,12 @@ describe('calculatePensionGap', () => {
     ['lump_sum_only', { birthDate: '1960-01-10' }],
     ['none', { targetIncomeFen: 1_000_00 }],
   ])('the saving mode is %s for %j', (expectedMode, input) => {
-    expect(calculate(input).savingMode).toBe(expectedMode);
+    expect(calculateGap(input).savingMode).toBe(expectedMode);
   });
 });
 
 describe('compareSchemes', () => {
-  const compare = (input) =>
+  const compareCitySchemes = (input) =>
     compareSchemes(
       {
         cityCode: '110000',
@@ -119,7 +122,7 @@ describe('compareSchemes', () => {
     );
 
   test('gives the cost and pension of each Beijing scheme', () => {
-    expect(compare().schemes).toMatchObject([
+    expect(compareCitySchemes().schemes).toMatchObject([
       // 10.5% + 3; 2,409.80 + 969.28 × 240 ÷ 139.
       { kind: 'employee', monthlyCostFen: 1_275_18, pensionFen: 4_083_38 },
       // (4,000 + 795) ÷ 12; 998 + 4,120 × 20 ÷ 139.
@@ -130,7 +133,7 @@ describe('compareSchemes', () => {
   });
 
   test('charges a flexible worker 20% and the medical premium', () => {
-    expect(compare({ isFlexible: true }).schemes[0].monthlyCostFen).toBe(3_008_12);
+    expect(compareCitySchemes({ isFlexible: true }).schemes[0].monthlyCostFen).toBe(3_008_12);
   });
 
   test.each([
@@ -139,6 +142,6 @@ describe('compareSchemes', () => {
     ['441900', 'national_premium'],
     ['640100', 'average_wage_derived'],
   ])('labels the fallback of %s as %s', (cityCode, notice) => {
-    expect(compare({ cityCode }).period.notices).toContain(notice);
+    expect(compareCitySchemes({ cityCode }).period.notices).toContain(notice);
   });
 });

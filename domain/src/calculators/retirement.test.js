@@ -5,8 +5,8 @@ import { bundledPolicy, calculateRetirement } from '../index.js';
 
 const MAN = { gender: 'male', category: 'employee', today: '2027-01-10' };
 const WOMAN = { ...MAN, gender: 'female' };
-const calculate = (input) => calculateRetirement({ ...MAN, ...input }, bundledPolicy);
-const listOptions = (input, field) => calculate(input).options.map((option) => option[field]);
+const calculateResult = (input) => calculateRetirement({ ...MAN, ...input }, bundledPolicy);
+const listOptions = (input, field) => calculateResult(input).options.map((option) => option[field]);
 
 test('matches all 408 rows of the official table', () => {
   const lines = readFileSync('test/fixtures/retirement-table.csv', 'utf8')
@@ -16,7 +16,7 @@ test('matches all 408 rows of the official table', () => {
   const calculatedLines = lines.map((line) => {
     const [category, birthMonth] = line.split(',');
     const person = category === 'male' ? MAN : { ...WOMAN, category };
-    const result = calculate({ ...person, birthDate: `${birthMonth}-15` });
+    const result = calculateResult({ ...person, birthDate: `${birthMonth}-15` });
     const { retirementAgeMonths, retirementDate, delayMonths } = result;
     return [
       category,
@@ -55,24 +55,26 @@ test.each([
   ['1975-06-15', 234],
   ['1990-06-15', 240],
 ])('a man born on %s needs %i months of contributions', (birthDate, expectedMonths) => {
-  expect(calculate({ birthDate }).minContributionMonths).toBe(expectedMonths);
+  expect(calculateResult({ birthDate }).minContributionMonths).toBe(expectedMonths);
 });
 
 describe('a woman', () => {
   const flexibleWoman = { ...WOMAN, category: 'flexible', birthDate: '1990-01-01' };
 
   test('in flexible work follows the 55 track', () => {
-    expect(calculate(flexibleWoman).retirementDate).toBe('2048-01-01');
+    expect(calculateResult(flexibleWoman).retirementDate).toBe('2048-01-01');
   });
 
   test('in flexible work can switch to the 50 track', () => {
-    expect(calculate({ ...flexibleWoman, usesWorkerTrack: true }).retirementDate).toBe(
+    expect(calculateResult({ ...flexibleWoman, usesWorkerTrack: true }).retirementDate).toBe(
       '2045-01-01',
     );
   });
 
   test('who is an employee must name her post', () => {
-    expect(() => calculate({ ...WOMAN, birthDate: '1990-01-01' })).toThrow(/category.*"employee"/);
+    expect(() => calculateResult({ ...WOMAN, birthDate: '1990-01-01' })).toThrow(
+      /category.*"employee"/,
+    );
   });
 });
 
@@ -116,6 +118,6 @@ describe('the flexible window', () => {
 test.each(['2027-01-11', '1927-01-09', '1990-02-30', '1990/01/01', undefined])(
   'refuses the birth date %s',
   (birthDate) => {
-    expect(() => calculate({ birthDate })).toThrow(/^birthDate must be/);
+    expect(() => calculateResult({ birthDate })).toThrow(/^birthDate must be/);
   },
 );

@@ -76,21 +76,26 @@ describe('calculateSalaryPlan', () => {
     providentFundRate: 0.12,
     deductions: { housing: 'rent' },
   };
-  const calculate = (input) => calculateSalaryPlan({ ...PLAN, ...input }, bundledPolicy);
+  const calculatePlan = (input) => calculateSalaryPlan({ ...PLAN, ...input }, bundledPolicy);
 
   test('adds both provident fund shares to the net pay of the year', () => {
-    expect(calculate()).toMatchObject({ annualNetFen: 177_687_60, annualPackageFen: 235_287_60 });
+    expect(calculatePlan()).toMatchObject({
+      annualNetFen: 177_687_60,
+      annualPackageFen: 235_287_60,
+    });
   });
 
   test('owes tax at the annual settlement after a job change', () => {
     // Each half year has 53,982 taxable and 2,878.20 withheld; the year's 107,964 owes 8,276.40.
     const priorJob = { priorTaxableIncomeFen: 53_982_00, priorTaxWithheldFen: 2_878_20 };
-    expect(calculate({ startMonth: 7, ...priorJob }).settlement.balanceFen).toBe(2_520_00);
+    expect(calculatePlan({ startMonth: 7, ...priorJob }).settlement.balanceFen).toBe(2_520_00);
   });
 
   test('refunds the basic deduction of months without a job', () => {
     // 53,982 − 30,000 owes 719.46 of the 2,878.20 withheld.
-    expect(calculate({ startMonth: 7, priorMonthCount: 0 }).settlement.balanceFen).toBe(-2_158_74);
+    expect(calculatePlan({ startMonth: 7, priorMonthCount: 0 }).settlement.balanceFen).toBe(
+      -2_158_74,
+    );
   });
 });
 
@@ -127,7 +132,7 @@ test.each(CITIES)(
           ...{ providentFundRate: 0.05, contributionYears: 15, years: 20 },
         };
         const results = [calculateSalaryPlan, calculatePensionGap, compareSchemes].map(
-          (calculate) => calculate(input, bundledPolicy),
+          (runCalculator) => runCalculator(input, bundledPolicy),
         );
         expect(listInvalidFields(results)).toEqual([]);
       },

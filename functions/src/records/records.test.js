@@ -34,7 +34,7 @@ test('the owner reads a record back with its encrypted fields', async () => {
 });
 
 test('a replayed edit does not undo a later one', async () => {
-  const rename = (operationId, displayName) =>
+  const renameUser = (operationId, displayName) =>
     owner.edit({
       operationId,
       collection: 'Profile',
@@ -42,9 +42,9 @@ test('a replayed edit does not undo a later one', async () => {
       recordId: owner.id,
       patch: { displayName },
     });
-  await rename('first', '甲');
-  await rename('second', '乙');
-  await rename('first', '甲');
+  await renameUser('first', '甲');
+  await renameUser('second', '乙');
+  await renameUser('first', '甲');
   expect(await readRecords(owner, 'Profile', owner.id)).toMatchObject([{ displayName: '乙' }]);
 });
 
