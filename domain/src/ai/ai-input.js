@@ -13,9 +13,6 @@ export const documentTextSchema = v.pipe(
   v.transform(replaceRadicals),
 );
 
-/** The language that a model writes in. */
-export const aiLanguageSchema = v.optional(v.picklist(['zh', 'en']), 'zh');
-
 /** Returns the first `maxLength` UTF-16 code units of `text`, without splitting a surrogate pair. */
 export function truncateText(text, maxLength = LIMITS.aiInputLength) {
   return text.length > maxLength ? text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '') : text;

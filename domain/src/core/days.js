@@ -4,7 +4,8 @@ import { addMonths } from 'date-fns/addMonths';
 // A day is `YYYY-MM-DD`, a month is `YYYY-MM`, and a timestamp is an ISO 8601 string in UTC.
 
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const CHINA_OFFSET_MS = 8 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const CHINA_OFFSET_MS = 8 * HOUR_MS;
 const NOON_HOUR = 12;
 
 function padTwoDigits(number) {
@@ -53,6 +54,10 @@ export function addMonthsToDay(day, monthCount) {
 
 export function addDaysToDay(day, dayCount) {
   return toLocalDay(addDays(toLocalDate(day), dayCount));
+}
+
+export function addHoursToTimestamp(timestamp, hourCount) {
+  return new Date(Date.parse(timestamp) + hourCount * HOUR_MS).toISOString();
 }
 
 /** Returns the calendar months from `start` to `end`, each a day or a month. */

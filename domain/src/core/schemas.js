@@ -19,6 +19,9 @@ export const monthSchema = v.pipe(
   v.regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'validation.day'),
 );
 
+/** The language of generated text: a model's prose or an exported file. */
+export const languageSchema = v.optional(v.picklist(['zh', 'en']), 'zh');
+
 /** Trimmed text of at most `maxLength` characters, which may be empty. */
 export function createOptionalTextSchema(maxLength) {
   return v.pipe(

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { assertParameter } from '../core/errors.js';
+import { sumBy } from '../core/money.js';
 import { createIntegerSchema, idSchema } from '../core/schemas.js';
 
 export const EXAM_PASS_SCORE = 60;
@@ -35,7 +36,7 @@ export function scoreExamAttempt(questions, answers) {
     topicsById.set(topicId, topic);
   }
   const topics = [...topicsById.values()];
-  const correctCount = topics.reduce((sum, topic) => sum + topic.correctCount, 0);
+  const correctCount = sumBy(topics, (topic) => topic.correctCount);
   const score = Math.floor((100 * correctCount) / questionCount);
   return { score, correctCount, questionCount, topics };
 }

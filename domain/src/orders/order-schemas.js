@@ -29,7 +29,7 @@ export const SERVICE_ICONS = [
   'users',
 ];
 
-/** A withdrawal is recorded in the wallet's ledger while an order of this service is in progress. */
+/** Each withdrawal in the wallet's ledger belongs to one order of this service. */
 export const FUND_WITHDRAWAL_SERVICE_ID = 'fund-withdrawal';
 
 // Shorter than other ids, since the ids of an order's thread and messages contain it.

@@ -10,13 +10,13 @@ import {
   createOptionalTextSchema,
   createTextSchema,
   idSchema,
+  languageSchema,
   monthSchema,
 } from '../core/schemas.js';
 import { employeeIdLast4Schema } from '../employees/index.js';
 
 // Leaves room in a grant's id, which is `<requestId>_<recipient index>`.
 const requestIdSchema = v.pipe(idSchema, v.maxLength(64));
-const languageSchema = v.optional(v.picklist(['zh', 'en']), 'zh');
 const returnUrlSchema = v.pipe(v.string(), v.maxLength(500), v.regex(/^[a-z][\w+.-]*:\/\/\S*$/));
 
 export const grantAmountSchema = createAmountSchema({ minFen: 1, maxFen: LIMITS.grantFen });

@@ -1,14 +1,15 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { AppError } from '@xincheng/domain';
 
 import { findRecord, stampDocument } from '../platform/documents.js';
 import { auth, db } from '../platform/firebase.js';
+import { hashText } from '../platform/hash.js';
 
 /** Binds the WeChat account behind `code` to `userId` unless it has an owner. Returns the owner. */
 async function claimIdentity(wechatClient, code, userId) {
   const { openId } = await wechatClient.exchangeCode(code);
-  const reference = db.doc(`WechatIdentity/${createHash('sha256').update(openId).digest('hex')}`);
+  const reference = db.doc(`WechatIdentity/${hashText(openId)}`);
   return db.runTransaction(async (transaction) => {
     const identity = await findRecord(reference, transaction);
     if (identity) return identity.ownerId;

@@ -9,12 +9,11 @@ import {
   truncateText,
 } from '@xincheng/domain';
 
-import { assertArchiveSize, decodeUpload } from '../platform/uploads.js';
+import { assertArchiveSize, decodeUpload, isZipFile } from '../platform/uploads.js';
 
 // A scanned page often carries a few characters of text, such as the scanner's watermark.
 const MIN_PDF_PAGE_TEXT_LENGTH = 20;
 const PDF_HEADER_SEARCH_BYTES = 1024;
-const ZIP_SIGNATURE = '504b0304';
 // The container of a legacy .doc file, and of a password-protected .docx file.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
@@ -68,9 +67,8 @@ async function readDocx(buffer) {
 
 /** Chooses the reader by content, since a file's extension is often wrong. */
 function readText(buffer) {
-  const signature = buffer.toString('hex', 0, 4);
-  if (signature === ZIP_SIGNATURE) return readDocx(buffer);
-  if (signature === COMPOUND_FILE_SIGNATURE) {
+  if (isZipFile(buffer)) return readDocx(buffer);
+  if (buffer.toString('hex', 0, 4) === COMPOUND_FILE_SIGNATURE) {
     const isEncrypted = buffer.includes('EncryptedPackage', 0, 'utf16le');
     const code = isEncrypted ? 'extraction_encrypted' : 'extraction_legacy_doc';
     throw new AppError(code, 'The file is an OLE compound file');

@@ -1,5 +1,6 @@
-import { createHash } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { hashText } from '../platform/hash.js';
 
 const MAX_OUTPUT_TOKEN_COUNT = 8000;
 const MAX_BLANK_REPLY_COUNT = 2;
@@ -55,7 +56,7 @@ export function createLlmClient({ baseUrl, apiKey, model, retryDelayMs = 500 }) 
       response_format: { type: 'json_object' },
       max_tokens: MAX_OUTPUT_TOKEN_COUNT,
       // A pseudonym, by which the provider attributes abuse to one user instead of the API key.
-      user: createHash('sha256').update(userId).digest('hex'),
+      user: hashText(userId),
     };
     let completion;
     try {

@@ -1,8 +1,9 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { LIMITS } from '@xincheng/domain';
 
 import { getTimestamp } from '../platform/documents.js';
+import { hashText } from '../platform/hash.js';
 import { consumeQuota } from '../platform/quota.js';
 
 // Without the look-alikes 0, O, 1, I and L.
@@ -13,7 +14,7 @@ export function generateInviteCode(length) {
 }
 
 export function hashInviteCode(code) {
-  return createHash('sha256').update(code).digest('hex');
+  return hashText(code);
 }
 
 /** Counts an attempt in the hourly quota `name`. Resolves to false once the user has none left. */

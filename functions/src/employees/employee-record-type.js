@@ -17,9 +17,10 @@ import {
   toEmployeeFields,
   writeHeadcount,
 } from './employee-documents.js';
-import { assertAccess, getCompanyReference, requireCompanyAdmin } from '../platform/access.js';
+import { assertAccess, canReadCompanyRecord, requireCompanyAdmin } from '../platform/access.js';
 import { parseInput } from '../platform/callable.js';
 import {
+  assertRecordExists,
   findRecord,
   getTimestamp,
   getToday,
@@ -136,21 +137,16 @@ function selectEditHandler({ action, patch }) {
 export function defineEmployeeRecordType({ cipher }) {
   async function applyEdit({ transaction, userId, reference, edit }) {
     const employee = await findRecord(reference, transaction);
+    if (!employee && edit.action === 'delete') return;
     if (edit.action === 'create') {
       assertAccess(!employee, userId, `a second create of ${reference.path}`);
-    } else if (!employee) {
-      if (edit.action === 'delete') return;
-      throw new AppError('not_found', `Document ${reference.path} does not exist`);
+    } else {
+      assertRecordExists(employee, reference);
     }
     const companyId = employee?.companyId ?? parseInput(idSchema, edit.patch.companyId);
     const company = await requireCompanyAdmin(userId, companyId, transaction);
     await selectEditHandler(edit)({ cipher, transaction, reference, company, employee, edit });
   }
 
-  async function canRead({ userId, record }) {
-    const company = await findRecord(getCompanyReference(record.companyId));
-    return company.adminIds.includes(userId);
-  }
-
-  return { collection: 'Employee', applyEdit, canRead };
+  return { collection: 'Employee', applyEdit, canRead: canReadCompanyRecord };
 }

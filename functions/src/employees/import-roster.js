@@ -5,6 +5,7 @@ import {
   writeHeadcount,
 } from './employee-documents.js';
 import { requireCompanyAdmin } from '../platform/access.js';
+import { splitIntoChunks } from '../platform/chunks.js';
 import { db } from '../platform/firebase.js';
 import { decodeUpload } from '../platform/uploads.js';
 
@@ -52,12 +53,8 @@ function storeChunk({ cipher, userId, companyId }, rows, knownRoster) {
 async function storeRows(context, rows) {
   const checkedRows = [];
   let knownRoster = null;
-  for (let index = 0; index < rows.length; index += CHUNK_ROW_COUNT) {
-    const chunk = await storeChunk(
-      context,
-      rows.slice(index, index + CHUNK_ROW_COUNT),
-      knownRoster,
-    );
+  for (const chunkRows of splitIntoChunks(rows, CHUNK_ROW_COUNT)) {
+    const chunk = await storeChunk(context, chunkRows, knownRoster);
     checkedRows.push(...chunk.checkedRows);
     knownRoster = chunk.roster;
   }
@@ -82,7 +79,9 @@ export async function importRoster({ cipher, userId, input: { companyId, file, i
       .filter((row) => row.conflict === conflict)
       .map(({ fields, location }) => ({ ...fields, ...location }));
   const numberErrors = listRows('number_taken').map(({ sheet, row, name, employeeNumber }) => ({
-    ...{ sheet, row, name },
+    sheet,
+    row,
+    name,
     code: 'number_taken',
     field: 'employeeNumber',
     value: employeeNumber,

@@ -1,4 +1,4 @@
-import { idSchema, uploadSchema } from '@xincheng/domain';
+import { idSchema, languageSchema, uploadSchema } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { defineEmployeeRecordType } from './employee-record-type.js';
@@ -21,7 +21,7 @@ export function createEmployeesFeature({ cipher }) {
         handler: (request) => importRoster({ cipher, ...request }),
       }),
       getRosterTemplate: defineCallable({
-        schema: v.object({ language: v.picklist(['zh', 'en']) }),
+        schema: v.object({ language: languageSchema }),
         handler: getRosterTemplate,
       }),
     },

@@ -6,13 +6,13 @@ import { findTables } from './roster/find-tables.js';
 import { parseTableRows } from './roster/parse-rows.js';
 import { readCsvSheets } from './roster/read-csv.js';
 import { readWorkbookSheets } from './roster/read-workbook.js';
+import { isZipFile } from '../platform/uploads.js';
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
 const TEXT_FILE_PATTERN = /\.(csv|tsv|txt)$/i;
 const MAX_QUOTED_LENGTH = 30;
 
 async function readSheets(buffer, fileName) {
-  if (buffer.toString('latin1', 0, 4) === ZIP_SIGNATURE) return readWorkbookSheets(buffer);
+  if (isZipFile(buffer)) return readWorkbookSheets(buffer);
   if (TEXT_FILE_PATTERN.test(fileName)) return readCsvSheets(buffer);
   throw new AppError('roster_format', 'The file is not XLSX, and fileName is not CSV, TSV or TXT');
 }

@@ -1,7 +1,7 @@
 import { AppError, scoreExamAttempt } from '@xincheng/domain';
 
-import { assertAccess, requireOwnedRecord } from '../platform/access.js';
-import { findRecord, getRecord, stampDocument } from '../platform/documents.js';
+import { findOwnedRecord, requireOwnedRecord } from '../platform/access.js';
+import { getRecord, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 import { hasEntitlement } from '../purchases/index.js';
 
@@ -21,9 +21,7 @@ export async function submitAttempt({ userId, input: { attemptId, ...submission 
   const result = scoreExamAttempt(questions, submission.answers);
   const reference = db.doc(`Attempt/${attemptId}`);
   await db.runTransaction(async (transaction) => {
-    const storedAttempt = await findRecord(reference, transaction);
-    assertAccess(!storedAttempt || storedAttempt.ownerId === userId, userId, reference.path);
-    if (storedAttempt) return;
+    if (await findOwnedRecord(userId, reference, transaction)) return;
     const fields = { ...submission, ...result, ownerId: userId, title: paper.title };
     transaction.create(reference, stampDocument({ ...fields, cert: paper.cert }));
   });

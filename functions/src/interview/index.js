@@ -1,10 +1,10 @@
 import {
-  aiLanguageSchema,
   createIntegerSchema,
   idSchema,
   INTERVIEW_QUESTION_COUNT,
   interviewAnswerSchema,
   interviewSetupSchema,
+  languageSchema,
 } from '@xincheng/domain';
 import * as v from 'valibot';
 
@@ -12,13 +12,13 @@ import { createInterviewActions } from './sessions.js';
 import { defineCallable } from '../platform/callable.js';
 import { defineOwnedRecordType } from '../platform/owned-record-type.js';
 
-const sessionEntries = { sessionId: idSchema, language: aiLanguageSchema };
+const sessionEntries = { sessionId: idSchema, language: languageSchema };
 
 const requestSchema = v.variant('action', [
   v.object({
     action: v.literal('start'),
     ...interviewSetupSchema.entries,
-    language: aiLanguageSchema,
+    language: languageSchema,
   }),
   v.object({
     action: v.literal('answer'),

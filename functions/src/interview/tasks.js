@@ -1,7 +1,7 @@
-import { INTERVIEW_COMPETENCIES } from '@xincheng/domain';
+import { createTextSchema, INTERVIEW_COMPETENCIES } from '@xincheng/domain';
 import * as v from 'valibot';
 
-const proseSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(2000));
+const proseSchema = createTextSchema(2000);
 
 export const QUESTION_TASK = {
   name: 'interview-question',

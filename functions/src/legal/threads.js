@@ -1,7 +1,7 @@
 import { getLegalReplyId, truncateText } from '@xincheng/domain';
 
 import { composeReply } from './compose-reply.js';
-import { assertAccess } from '../platform/access.js';
+import { findOwnedRecord } from '../platform/access.js';
 import { findRecord, getTimestamp, listRecords, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 import { defineOwnedRecordType } from '../platform/owned-record-type.js';
@@ -9,13 +9,6 @@ import { defineOwnedRecordType } from '../platform/owned-record-type.js';
 const MESSAGE_COLLECTION = 'LegalMessage';
 const HISTORY_MESSAGE_COUNT = 4;
 const TITLE_LENGTH = 60;
-
-/** Returns the thread, or null for a new one. Throws `forbidden` for another user's. */
-async function findOwnThread(userId, reference, transaction) {
-  const thread = await findRecord(reference, transaction);
-  assertAccess(!thread || thread.ownerId === userId, userId, reference.path);
-  return thread;
-}
 
 /** Returns the last messages before `askedAt` as `{ role, text }`, oldest first. */
 async function listHistory({ cipher, messages, askedAt }) {
@@ -38,7 +31,7 @@ export async function answerQuestion({ cipher, llmClient, userId, input }) {
   const { threadId, questionId, question, language } = input;
   const threadReference = db.doc(`LegalThread/${threadId}`);
   const messages = threadReference.collection(MESSAGE_COLLECTION);
-  await findOwnThread(userId, threadReference);
+  await findOwnedRecord(userId, threadReference);
 
   // A retry keeps its position in the thread, and a reply sorts directly after its question.
   const askedAt = (await findRecord(messages.doc(questionId)))?.createdAt ?? getTimestamp();
@@ -58,7 +51,7 @@ export async function answerQuestion({ cipher, llmClient, userId, input }) {
       transaction.set(reference, stampDocument({ ...plainFields, ownerId: userId, encrypted }));
     }
 
-    if (await findOwnThread(userId, threadReference, transaction)) {
+    if (await findOwnedRecord(userId, threadReference, transaction)) {
       transaction.update(threadReference, { updatedAt: getTimestamp() });
     } else {
       setDocument(threadReference, {}, { title: truncateText(question, TITLE_LENGTH) });

@@ -1,9 +1,4 @@
-import {
-  aiLanguageSchema,
-  idSchema,
-  offerFormSchema,
-  partnerAnswersSchema,
-} from '@xincheng/domain';
+import { idSchema, languageSchema, offerFormSchema, partnerAnswersSchema } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { checkOffer, reviewOffer } from './offer-checks.js';
@@ -18,7 +13,7 @@ export function createOffersFeature({ cipher, llmClient }) {
         handler: (request) => checkOffer({ ...request, cipher }),
       }),
       aiOffer: defineCallable({
-        schema: v.object({ checkId: idSchema, language: aiLanguageSchema }),
+        schema: v.object({ checkId: idSchema, language: languageSchema }),
         handler: (request) => reviewOffer({ ...request, cipher, llmClient }),
       }),
     },

@@ -8,8 +8,8 @@ import {
 import { OFFER_REVIEW_TASK, toModelFlags } from './offer-review.js';
 import { runAiTask } from '../ai/index.js';
 import { loadPolicy } from '../calculators/index.js';
-import { assertAccess, requireOwnedRecord } from '../platform/access.js';
-import { findRecord, getTimestamp, getToday, stampDocument } from '../platform/documents.js';
+import { findOwnedRecord, requireOwnedRecord } from '../platform/access.js';
+import { getTimestamp, getToday, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 function getCheckReference(checkId) {
@@ -37,8 +37,8 @@ export async function checkOffer({ cipher, userId, input }) {
   const result = toStoredResult({ cipher, path: reference.path, text, flags: keptFlags });
 
   await db.runTransaction(async (transaction) => {
-    const storedCheck = await findRecord(reference, transaction);
-    assertAccess(!storedCheck || storedCheck.ownerId === userId, userId, reference.path);
+    // A repeated call replaces the caller's own check.
+    await findOwnedRecord(userId, reference, transaction);
     const fields = { cityCode, employerName, isChinese, partnerAnswers: {}, reviewStatus: null };
     transaction.set(reference, stampDocument({ ...fields, ...result, ownerId: userId }));
   });

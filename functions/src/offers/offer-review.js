@@ -1,5 +1,6 @@
 import {
   createOfferFlag,
+  createOptionalTextSchema,
   isMissingTermCode,
   OFFER_RULES,
   OTHER_OFFER_CODE,
@@ -14,7 +15,7 @@ const MIN_QUOTE_LENGTH = 4;
 const MAX_TEXT_LENGTH = 600;
 
 const FINDING_CODES = Object.keys(OFFER_RULES).filter((code) => !isMissingTermCode(code));
-const proseSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_TEXT_LENGTH));
+const proseSchema = createOptionalTextSchema(MAX_TEXT_LENGTH);
 
 export const OFFER_REVIEW_TASK = {
   name: 'offer-review',

@@ -9,27 +9,11 @@ import { createServiceOrder, getService } from './create-order.js';
 import { deleteClientOrders, listOrderBlockers } from './order-deletion.js';
 import { updateOrder } from './update-order.js';
 import { findParticipantRole } from '../advisers/index.js';
-import { getProfileReference } from '../platform/access.js';
 import { defineCallable, parseInput } from '../platform/callable.js';
-import { findRecord } from '../platform/documents.js';
-import { db } from '../platform/firebase.js';
 
 export { createServiceOrder };
-export {
-  recordStorePayment,
-  recordStoreRefund,
-  requireOrderAccess,
-  requirePayableOrder,
-} from './update-order.js';
-
-/** Returns the clients that only this user acts for: the user, and a company with no other admin. */
-async function listDependentClientPaths(userId) {
-  const profile = await findRecord(getProfileReference(userId));
-  const companyPath = profile?.companyId && getClientPath({ companyId: profile.companyId });
-  const company = companyPath && (await findRecord(db.doc(companyPath)));
-  const isSoleAdmin = company?.adminIds?.every((adminId) => adminId === userId);
-  return [getClientPath({ userId }), ...(isSoleAdmin ? [companyPath] : [])];
-}
+export { recordStorePayment, recordStoreRefund, requirePayableOrder } from './store-payments.js';
+export { requireOrderAccess } from './update-order.js';
 
 /** `transferAccount` is `{ accountName, bankName, accountNumber }`: where clients send transfers. */
 export function createOrdersFeature({ cipher, transferAccount }) {
@@ -50,10 +34,7 @@ export function createOrdersFeature({ cipher, transferAccount }) {
         canRead: ({ userId, record }) => findParticipantRole(userId, record),
       },
     ],
-    async listDeletionBlockers(userId) {
-      const clientPaths = await listDependentClientPaths(userId);
-      return (await Promise.all(clientPaths.map(listOrderBlockers))).flat();
-    },
+    listDeletionBlockers: listOrderBlockers,
     deleteUserData: (userId) => deleteClientOrders(getClientPath({ userId })),
   };
 }

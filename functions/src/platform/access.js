@@ -23,12 +23,25 @@ export async function requireOwnedRecord(userId, reference, transaction) {
   return record;
 }
 
+/** Like `requireOwnedRecord`, but returns null for a missing record, whose id the caller may take. */
+export async function findOwnedRecord(userId, reference, transaction) {
+  const record = await findRecord(reference, transaction);
+  assertAccess(!record || record.ownerId === userId, userId, reference.path);
+  return record;
+}
+
 /** Returns the Company if `userId` is in its `adminIds`. */
 export async function requireCompanyAdmin(userId, companyId, transaction) {
   const reference = getCompanyReference(companyId);
   const company = await findRecord(reference, transaction);
   assertAccess(company?.adminIds.includes(userId), userId, reference.path);
   return company;
+}
+
+/** The `canRead` of a record type that the admins of `record.companyId` read. */
+export async function canReadCompanyRecord({ userId, record }) {
+  const company = await findRecord(getCompanyReference(record.companyId));
+  return Boolean(company?.adminIds.includes(userId));
 }
 
 /** Returns the Profile if its role is `adviser`. A claim would outlive the role by an hour. */

@@ -13,7 +13,11 @@ export function getToday() {
 
 /** Returns `fields` with the metadata that every new document carries. */
 export function stampDocument(fields) {
-  const timestamp = getTimestamp();
+  return stampDocumentAt(getTimestamp(), fields);
+}
+
+/** Like `stampDocument`, for a document created at `timestamp`. */
+export function stampDocumentAt(timestamp, fields) {
   return { formatVersion: FORMAT_VERSION, createdAt: timestamp, updatedAt: timestamp, ...fields };
 }
 
@@ -27,10 +31,15 @@ export async function findRecord(reference, transaction) {
   return toRecord(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
+/** Throws `not_found` when `record`, which was read from `reference`, is null. */
+export function assertRecordExists(record, reference) {
+  if (!record) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+}
+
 /** Like `findRecord`, but throws `not_found` when the document is missing. */
 export async function getRecord(reference, transaction) {
   const record = await findRecord(reference, transaction);
-  if (!record) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+  assertRecordExists(record, reference);
   return record;
 }
 

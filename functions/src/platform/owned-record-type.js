@@ -1,8 +1,11 @@
-import { AppError } from '@xincheng/domain';
-
-import { assertAccess } from './access.js';
+import { assertAccess, findOwnedRecord } from './access.js';
 import { parseInput } from './callable.js';
-import { deleteMatchingDocuments, findRecord, getTimestamp, stampDocument } from './documents.js';
+import {
+  assertRecordExists,
+  deleteMatchingDocuments,
+  getTimestamp,
+  stampDocument,
+} from './documents.js';
 import { db } from './firebase.js';
 
 /**
@@ -33,8 +36,7 @@ export function defineOwnedRecordType({
 }) {
   async function applyEdit({ transaction, userId, reference, edit }) {
     const { path } = reference;
-    const record = await findRecord(reference, transaction);
-    assertAccess(!record || record.ownerId === userId, userId, path);
+    const record = await findOwnedRecord(userId, reference, transaction);
     if (edit.action === 'delete') {
       transaction.delete(reference);
       return;
@@ -50,7 +52,7 @@ export function defineOwnedRecordType({
       const { createdAt } = edit;
       transaction.create(reference, stampDocument({ ...fields, ownerId: userId, createdAt }));
     } else {
-      if (!record) throw new AppError('not_found', `Document ${path} does not exist`);
+      assertRecordExists(record, reference);
       transaction.update(reference, { ...fields, updatedAt: getTimestamp() });
     }
   }

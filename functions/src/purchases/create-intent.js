@@ -4,7 +4,7 @@ import { AppError, assertParameter } from '@xincheng/domain';
 
 import { hasEntitlement } from './entitlements.js';
 import { getIntentReference } from './purchase-records.js';
-import { requireOrderAccess, requirePayableOrder } from '../orders/index.js';
+import { requirePayableOrder } from '../orders/index.js';
 import { getRecord, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
@@ -18,8 +18,7 @@ async function getPaperItem(userId, paperId) {
 }
 
 async function getOrderItem(userId, orderId) {
-  const { productId } = (await requireOrderAccess(userId, orderId)).order;
-  const { priceFen, serviceName } = await requirePayableOrder({ userId, orderId, productId });
+  const { productId, priceFen, serviceName } = await requirePayableOrder({ userId, orderId });
   return { paperId: null, orderId, productId, priceFen, title: serviceName };
 }
 

@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import { syncEntitlement } from './entitlements.js';
 import { recordStorePayment, recordStoreRefund } from '../orders/index.js';
 import { db } from '../platform/firebase.js';
+import { hashText } from '../platform/hash.js';
 
 /** A Google transaction id is the purchase token, a credential, so only its hash is stored. */
 export function getPurchaseId(store, transactionId) {
-  return `${store}_${createHash('sha256').update(transactionId).digest('hex')}`;
+  return `${store}_${hashText(transactionId)}`;
 }
 
 export function getPurchaseReference(purchaseId) {

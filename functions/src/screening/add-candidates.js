@@ -1,11 +1,10 @@
-import { createHash } from 'node:crypto';
-
 import { AppError, assertCandidateCount, LIMITS, truncateText } from '@xincheng/domain';
 
 import { getCandidateReference, getJobReference, requireJob } from './jobs.js';
 import { extractText } from '../ai/index.js';
 import { getRecord, getTimestamp, getToday, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
+import { hashText } from '../platform/hash.js';
 import { assignSections, scoreResume, splitSentences } from '../resume/index.js';
 
 const LABELLED_NAME_PATTERN =
@@ -37,7 +36,7 @@ async function readResume({ file, text }) {
 /** The id follows from the text, so that a repeated upload adds no second candidate. */
 function buildCandidate({ cipher, job, resume }) {
   const resumeText = resume.text;
-  const hash = createHash('sha256').update(job.id).update(resumeText).digest('hex');
+  const hash = hashText(job.id + resumeText);
   const reference = getCandidateReference(hash.slice(0, 32));
   const analysis = scoreResume({ resumeText, job: job.requirements, today: getToday() });
   const document = stampDocument({

@@ -1,8 +1,8 @@
 import {
-  aiLanguageSchema,
   amountFenSchema,
   createOptionalTextSchema,
   idSchema,
+  languageSchema,
   LIMITS,
   orderIdSchema,
   pastedResumeSchema,
@@ -35,7 +35,7 @@ const requestSchema = v.variant('action', [
     jobId: idSchema,
     resumes: v.pipe(v.array(resumeSourceSchema), v.nonEmpty(), v.maxLength(RESUME_BATCH_SIZE)),
   }),
-  v.object({ action: v.literal('review'), jobId: idSchema, language: aiLanguageSchema }),
+  v.object({ action: v.literal('review'), jobId: idSchema, language: languageSchema }),
   v.object({
     action: v.literal('delegate'),
     jobId: idSchema,

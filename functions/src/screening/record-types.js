@@ -1,17 +1,15 @@
-import { AppError, CANDIDATE_STAGES } from '@xincheng/domain';
+import { CANDIDATE_STAGES } from '@xincheng/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
 import { getJobReference, queryCandidates } from './jobs.js';
-import { assertAccess, requireCompanyAdmin } from '../platform/access.js';
+import { assertAccess, canReadCompanyRecord, requireCompanyAdmin } from '../platform/access.js';
 import { parseInput } from '../platform/callable.js';
-import { findRecord, getTimestamp } from '../platform/documents.js';
+import { assertRecordExists, findRecord, getTimestamp } from '../platform/documents.js';
 
 // These records belong to a company and name no user, so they outlive an admin's account.
 
 const stagePatchSchema = v.object({ stage: v.picklist(CANDIDATE_STAGES) });
-
-const canRead = ({ userId, record }) => requireCompanyAdmin(userId, record.companyId);
 
 async function applyJobEdit({ transaction, userId, reference, edit }) {
   assertAccess(edit.action === 'delete', userId, `${edit.action} of ScreeningJob`);
@@ -28,7 +26,7 @@ async function applyCandidateEdit({ transaction, userId, reference, edit }) {
   assertAccess(edit.action !== 'create', userId, 'create of Candidate');
   const candidate = await findRecord(reference, transaction);
   if (!candidate && edit.action === 'delete') return;
-  if (!candidate) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+  assertRecordExists(candidate, reference);
   await requireCompanyAdmin(userId, candidate.companyId, transaction);
 
   const updatedAt = getTimestamp();
@@ -44,6 +42,6 @@ async function applyCandidateEdit({ transaction, userId, reference, edit }) {
 }
 
 export const SCREENING_RECORD_TYPES = [
-  { collection: 'ScreeningJob', canRead, applyEdit: applyJobEdit },
-  { collection: 'Candidate', canRead, applyEdit: applyCandidateEdit },
+  { collection: 'ScreeningJob', canRead: canReadCompanyRecord, applyEdit: applyJobEdit },
+  { collection: 'Candidate', canRead: canReadCompanyRecord, applyEdit: applyCandidateEdit },
 ];

@@ -1,4 +1,4 @@
-import { needsCandidateReview, removeWhitespace } from '@xincheng/domain';
+import { createTextSchema, needsCandidateReview, removeWhitespace } from '@xincheng/domain';
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 
@@ -11,7 +11,7 @@ import { removeProtectedDetails } from '../resume/index.js';
 const CONCURRENT_CALL_COUNT = 10;
 const MAX_ITEM_COUNT = 3;
 
-const proseSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(1000));
+const proseSchema = createTextSchema(1000);
 
 const REVIEW_TASK = {
   name: 'candidate-review',

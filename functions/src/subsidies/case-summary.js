@@ -1,4 +1,4 @@
-import { findCity, getOrderThreadId, matchOrderPolicies } from '@xincheng/domain';
+import { createTextSchema, findCity, getOrderThreadId, matchOrderPolicies } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { listSubsidies } from './matches.js';
@@ -20,8 +20,8 @@ Reply as {"summary", "suggestedMaterials"}.
 "summary" says in at most four sentences what the client wants, where the case stands and what to do next.
 "suggestedMaterials" lists at most ${MAX_SUGGESTION_COUNT} short names of documents or facts still to ask for, besides context.materials.`,
   schema: v.object({
-    summary: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(2000)),
-    suggestedMaterials: v.array(v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(200))),
+    summary: createTextSchema(2000),
+    suggestedMaterials: v.array(createTextSchema(200)),
   }),
 };
 

@@ -1,8 +1,13 @@
-import { AppError, feedPostSchema } from '@xincheng/domain';
+import { feedPostSchema } from '@xincheng/domain';
 
 import { assertAccess, requireAdviser } from '../platform/access.js';
 import { parseInput } from '../platform/callable.js';
-import { findRecord, getTimestamp, stampDocument } from '../platform/documents.js';
+import {
+  assertRecordExists,
+  findRecord,
+  getTimestamp,
+  stampDocument,
+} from '../platform/documents.js';
 
 /** Any adviser may publish, edit or withdraw news. Guides belong to the content publisher. */
 async function applyEdit({ transaction, userId, reference, edit }) {
@@ -15,13 +20,12 @@ async function applyEdit({ transaction, userId, reference, edit }) {
   }
 
   const fields = parseInput(feedPostSchema, edit.patch);
-  if (post) {
-    transaction.update(reference, { ...fields, updatedAt: getTimestamp() });
-  } else if (edit.action === 'create') {
+  if (!post && edit.action === 'create') {
     transaction.create(reference, stampDocument({ ...fields, kind: 'news' }));
-  } else {
-    throw new AppError('not_found', `Document ${reference.path} does not exist`);
+    return;
   }
+  assertRecordExists(post, reference);
+  transaction.update(reference, { ...fields, updatedAt: getTimestamp() });
 }
 
 export const feedPostRecordType = { collection: 'FeedPost', applyEdit };

@@ -1,4 +1,4 @@
-import { aiLanguageSchema, idSchema, orderIdSchema, subsidyAnswersSchema } from '@xincheng/domain';
+import { idSchema, languageSchema, orderIdSchema, subsidyAnswersSchema } from '@xincheng/domain';
 import * as v from 'valibot';
 
 import { applyForSubsidy } from './applications.js';
@@ -12,7 +12,7 @@ const applicationSchema = v.object({
   subsidyId: idSchema,
   companyId: v.nullish(idSchema, null),
   answers: v.optional(subsidyAnswersSchema, {}),
-  language: aiLanguageSchema,
+  language: languageSchema,
 });
 
 export function createSubsidiesFeature({ cipher, llmClient }) {
@@ -27,7 +27,7 @@ export function createSubsidiesFeature({ cipher, llmClient }) {
         handler: (request) => applyForSubsidy({ ...request, cipher }),
       }),
       aiCaseSummary: defineCallable({
-        schema: v.object({ orderId: orderIdSchema, language: aiLanguageSchema }),
+        schema: v.object({ orderId: orderIdSchema, language: languageSchema }),
         handler: (request) => draftCaseSummary({ ...request, cipher, llmClient }),
       }),
     },

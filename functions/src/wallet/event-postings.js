@@ -1,7 +1,7 @@
 import { sumAmounts } from '@xincheng/domain';
 
+import { batches, grants, topUps, wallets, walletTxns } from './collections.js';
 import { describeGrantEntry, getEntryId, postEntries, toIncrements } from './ledger.js';
-import { batches, grants, topUps, wallets, walletTxns } from './store.js';
 import { findRecord, findRecords } from '../platform/documents.js';
 
 // Each `post…` function checks one type of event against the stored records. It either writes the

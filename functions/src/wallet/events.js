@@ -1,13 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 
+import { eventReceipts, reconciliationRecords, wallets } from './collections.js';
 import { APPLIED, postEvent } from './event-postings.js';
 import { settleBatch } from './settle-grants.js';
-import { eventReceipts, reconciliationRecords, stampAt, wallets } from './store.js';
-import { findRecord, toRecord } from '../platform/documents.js';
+import { findRecord, stampDocumentAt, toRecord } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 function createReconciliationRecord({ event, reason, now }) {
-  return stampAt(now, {
+  return stampDocumentAt(now, {
     status: 'open',
     reason,
     note: '',
@@ -37,7 +37,7 @@ async function applyEvent({ getNow }, event) {
     const now = getNow();
     const posted = await postEvent(transaction, { event, now });
     if (posted.status === 'applied') {
-      transaction.create(receiptReference, stampAt(now, { status: 'applied' }));
+      transaction.create(receiptReference, stampDocumentAt(now, { status: 'applied' }));
       if (record) transaction.update(recordReference, { status: 'applied', updatedAt: now });
     } else if (posted.status === 'conflict' && !record) {
       const { reason } = posted;

@@ -1,14 +1,15 @@
 import { canReceiveGrant, LIMITS } from '@xincheng/domain';
 
+import { requireCompanyRecord } from './access.js';
+import { batches } from './collections.js';
 import { tryPartnerRequest } from './partner-errors.js';
 import { reserveGrants, reserveResentGrants } from './reserve-grants.js';
 import { describeEmployee, listRoster } from './roster.js';
 import { settleBatch } from './settle-grants.js';
-import { batches, requireCompanyRecord } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { getRecord } from '../platform/documents.js';
 
-async function settleAndCount(context, batchId) {
+async function settleBatchAndCountGrants(context, batchId) {
   await tryPartnerRequest(settleBatch(context, batchId));
   const batch = await getRecord(batches.doc(batchId));
   const { pendingCount, sentCount, failedCount, refundedCount } = batch;
@@ -17,12 +18,12 @@ async function settleAndCount(context, batchId) {
 
 export async function grantBenefit(context, request) {
   await reserveGrants(context, request);
-  return settleAndCount(context, request.input.requestId);
+  return settleBatchAndCountGrants(context, request.input.requestId);
 }
 
 export async function resendGrants(context, request) {
   await reserveResentGrants(context, request);
-  return settleAndCount(context, request.input.requestId);
+  return settleBatchAndCountGrants(context, request.input.requestId);
 }
 
 /** Stops flagging failed grants that the admin will not resend. They can still be resent. */

@@ -20,17 +20,14 @@ import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { dismissGrantFailures, grantBenefit, listGrantRecipients, resendGrants } from './grants.js';
-import { issueWalletInvites, joinWallet } from './invites.js';
+import { issueWalletInvites } from './invites.js';
+import { joinWallet } from './join-wallet.js';
 import { handleNotification } from './notifications.js';
 import { payHandoff } from './pay-handoff.js';
 import { recoverWallets, syncWithPartner } from './recovery.js';
 import { refundGrant } from './refund-grants.js';
-import {
-  getCompanyWalletSummary,
-  recordWithdrawal,
-  relinkWallet,
-  resolveReconciliationRecord,
-} from './staff.js';
+import { resolveReconciliationRecord } from './resolve-records.js';
+import { getCompanyWalletSummary, recordWithdrawal, relinkWallet } from './staff.js';
 import { getBenefitStatement } from './statement.js';
 import { createTopUp } from './top-ups.js';
 import { listWalletDeletionBlockers, unlinkOwnedWallets, unlinkWallet } from './unlink.js';

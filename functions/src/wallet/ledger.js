@@ -7,8 +7,9 @@ import {
 } from '@xincheng/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { benefitMonths, ledgerEntries, stampAt, wallets, walletTxns } from './store.js';
+import { benefitMonths, ledgerEntries, wallets, walletTxns } from './collections.js';
 import { getCompanyReference } from '../platform/access.js';
+import { stampDocumentAt } from '../platform/documents.js';
 
 // Every balance changes here, in the transaction that writes its ledger entries.
 
@@ -87,7 +88,7 @@ function updateWalletBalance(transaction, { companyId, entry, walletTxn, walletF
 
   transaction.create(
     walletTxns.doc(getEntryId(kind, entry.sourceId)),
-    stampAt(now, {
+    stampDocumentAt(now, {
       ...walletTxn,
       companyId,
       employeeId,
@@ -124,7 +125,7 @@ export function postEntries(transaction, { companyId, entries, now }) {
     );
     transaction.create(
       ledgerEntries.doc(getEntryId(entry.kind, entry.sourceId)),
-      stampAt(now, { ...entry, companyId, changes, month: toChinaMonth(now) }),
+      stampDocumentAt(now, { ...entry, companyId, changes, month: toChinaMonth(now) }),
     );
     if (walletTxn)
       updateWalletBalance(transaction, { companyId, entry, walletTxn, walletFields, now });
@@ -138,7 +139,7 @@ export function postEntries(transaction, { companyId, entries, now }) {
 
 /** Returns the fields of a wallet that has no owner, funds or events yet. */
 export function createEmptyWallet(now) {
-  return stampAt(now, {
+  return stampDocumentAt(now, {
     ownerId: null,
     joinedAt: null,
     balanceFen: 0,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { AppError } from '@xincheng/domain';
+import { addHoursToTimestamp, AppError } from '@xincheng/domain';
 
-import { addHours, wallets } from './store.js';
+import { wallets } from './collections.js';
 import { requireOwnedRecord } from '../platform/access.js';
 import { db } from '../platform/firebase.js';
 
@@ -17,7 +17,7 @@ export async function payHandoff({ paymentPartner, getNow }, { userId, input }) 
   }
 
   const handoffId = randomUUID();
-  const expiresAt = addHours(getNow(), LINK_VALID_MINUTES / 60);
+  const expiresAt = addHoursToTimestamp(getNow(), LINK_VALID_MINUTES / 60);
   const { url } = await paymentPartner.createPaymentLink({ ...input, handoffId, expiresAt });
 
   // An unlink may have cancelled the wallet's links just before this one was created. Either it has

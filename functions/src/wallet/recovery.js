@@ -1,21 +1,20 @@
-import { receiveEvent, syncTopUp, syncWallet } from './events.js';
-import { completeRefund } from './refund-grants.js';
-import { settleBatch } from './settle-grants.js';
+import { requireCompanyRecord } from './access.js';
 import {
   batches,
   eventReceipts,
   grants,
   reconciliationRecords,
-  requireCompanyRecord,
-  stampAt,
   topUps,
   wallets,
-} from './store.js';
+} from './collections.js';
+import { receiveEvent, syncTopUp, syncWallet } from './events.js';
+import { completeRefund } from './refund-grants.js';
+import { settleBatch } from './settle-grants.js';
 import { resumeTopUp } from './top-ups.js';
 import { ensureAdviser } from '../advisers/index.js';
 import { getCompanyReference, requireOwnedRecord } from '../platform/access.js';
 import { logError } from '../platform/callable.js';
-import { findRecord, findRecords, listRecords } from '../platform/documents.js';
+import { findRecord, findRecords, listRecords, stampDocumentAt } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 /** Each step has its own budget, so that a backlog in one cannot starve the next. */
@@ -62,7 +61,7 @@ async function reconcileEvents(context) {
       afterPosition = event.position;
     }
     if (cursorPosition) {
-      await cursorReference.set(stampAt(context.getNow(), { position: cursorPosition }));
+      await cursorReference.set(stampDocumentAt(context.getNow(), { position: cursorPosition }));
     }
   } while (page.hasMore && !timeout.aborted);
 }

@@ -1,9 +1,10 @@
 import { AppError, isGrantRefundable, sumAmounts } from '@xincheng/domain';
 import pLimit from 'p-limit';
 
+import { requireCompanyRecord } from './access.js';
+import { batches, grants } from './collections.js';
 import { receiveEvent } from './events.js';
 import { tryPartnerRequest } from './partner-errors.js';
-import { batches, grants, requireCompanyRecord } from './store.js';
 import { findRecords, getRecord, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 

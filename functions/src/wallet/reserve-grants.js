@@ -1,25 +1,26 @@
-import { createHash } from 'node:crypto';
-
 import {
+  addHoursToTimestamp,
   AppError,
   canReceiveGrant,
   DUPLICATE_GRANT_WINDOW_HOURS,
   sumAmounts,
 } from '@xincheng/domain';
 
+import { requireCompanyRecord } from './access.js';
+import { batches, employees, grants } from './collections.js';
 import { assertFundsAvailable, assertSameRequest } from './funds.js';
 import { postEntries } from './ledger.js';
 import { describeEmployee } from './roster.js';
-import { addHours, batches, employees, grants, requireCompanyRecord, stampAt } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
-import { findRecord, findRecords, listRecords } from '../platform/documents.js';
+import { findRecord, findRecords, listRecords, stampDocumentAt } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
+import { hashText } from '../platform/hash.js';
 
 // Zero-padded, so that the order of ids is the order of the request.
 const GRANT_INDEX_LENGTH = 4;
 
 function hashValues(...values) {
-  return createHash('sha256').update(JSON.stringify(values)).digest('hex');
+  return hashText(JSON.stringify(values));
 }
 
 function hashRecipients(companyId, recipients) {
@@ -60,7 +61,7 @@ function assertAllEligible(recipients) {
 async function assertNoRecentDuplicate(transaction, recipientsHash, now) {
   const query = batches
     .where('recipientsHash', '==', recipientsHash)
-    .where('createdAt', '>', addHours(now, -DUPLICATE_GRANT_WINDOW_HOURS))
+    .where('createdAt', '>', addHoursToTimestamp(now, -DUPLICATE_GRANT_WINDOW_HOURS))
     .limit(1);
   const [batch] = await listRecords(query, transaction);
   if (batch) {
@@ -77,7 +78,7 @@ function createPendingGrant(transaction, { batch, recipient, index, now }) {
   const { name, ...employeeFields } = describeEmployee(employee);
   transaction.create(
     grants.doc(`${batch.id}_${String(index).padStart(GRANT_INDEX_LENGTH, '0')}`),
-    stampAt(now, {
+    stampDocumentAt(now, {
       ...employeeFields,
       employeeName: name,
       companyId: batch.companyId,
@@ -124,7 +125,7 @@ function createBatch(transaction, { batchId, company, recipients, fields, now })
     resentFen: 0,
     hasOpenFailures: false,
   };
-  transaction.create(batches.doc(batchId), stampAt(now, batch));
+  transaction.create(batches.doc(batchId), stampDocumentAt(now, batch));
   recipients.forEach((recipient, index) =>
     createPendingGrant(transaction, { batch: { ...batch, id: batchId }, recipient, index, now }),
   );

@@ -1,4 +1,4 @@
-import { employees } from './store.js';
+import { employees } from './collections.js';
 import { listRecords } from '../platform/documents.js';
 
 const ROSTER_FIELDS = [

@@ -1,7 +1,8 @@
 import { sumAmounts } from '@xincheng/domain';
 
+import { batches, grants, wallets } from './collections.js';
 import { createEmptyWallet, describeGrantEntry, postEntries, toIncrements } from './ledger.js';
-import { batches, grants, splitIntoChunks, wallets } from './store.js';
+import { splitIntoChunks } from '../platform/chunks.js';
 import { findRecords, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 

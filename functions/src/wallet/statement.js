@@ -1,9 +1,9 @@
 import { splitDay, sumBy, toChinaDay, toChinaMonth } from '@xincheng/domain';
 
+import { benefitMonths, ledgerEntries } from './collections.js';
 import { createCsvFile, formatCsvIdentifier } from './csv-file.js';
 import { EXPORT_LABELS } from './export-labels.js';
 import { compareByDepartmentAndName } from './roster.js';
-import { benefitMonths, ledgerEntries } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
 import { listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';

@@ -1,10 +1,10 @@
-import { AppError } from '@xincheng/domain';
+import { addHoursToTimestamp, AppError } from '@xincheng/domain';
 
+import { topUps } from './collections.js';
 import { syncTopUp } from './events.js';
 import { assertSameRequest } from './funds.js';
-import { addHours, stampAt, topUps } from './store.js';
 import { requireCompanyAdmin } from '../platform/access.js';
-import { findRecord, getRecord } from '../platform/documents.js';
+import { findRecord, getRecord, stampDocumentAt } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 const TOP_UP_VALID_HOURS = 24;
@@ -24,10 +24,10 @@ function openTopUp({ getNow }, { userId, input: { companyId, requestId, amountFe
       return { company, expiresAt: storedTopUp.expiresAt };
     }
 
-    const expiresAt = addHours(now, TOP_UP_VALID_HOURS);
+    const expiresAt = addHoursToTimestamp(now, TOP_UP_VALID_HOURS);
     transaction.create(
       reference,
-      stampAt(now, {
+      stampDocumentAt(now, {
         companyId,
         requestedFen: amountFen,
         amountFen,

@@ -1,16 +1,9 @@
 import { AppError } from '@xincheng/domain';
 
+import { requireCompanyRecord } from './access.js';
+import { employees, invites, linkChanges, wallets, walletTxns } from './collections.js';
 import { syncWallet } from './events.js';
-import {
-  employees,
-  invites,
-  linkChanges,
-  requireCompanyRecord,
-  stampAt,
-  wallets,
-  walletTxns,
-} from './store.js';
-import { findRecord, getRecord, listRecords } from '../platform/documents.js';
+import { findRecord, getRecord, listRecords, stampDocumentAt } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 export async function requireLinkedWallet(employee) {
@@ -52,7 +45,14 @@ export async function removeOwner(transaction, { wallet, action, actorId, reason
   transaction.delete(invites.doc(employeeId));
   transaction.create(
     linkChanges.doc(),
-    stampAt(now, { action, companyId, employeeId, actorId, previousOwnerId: ownerId, reason }),
+    stampDocumentAt(now, {
+      action,
+      companyId,
+      employeeId,
+      actorId,
+      previousOwnerId: ownerId,
+      reason,
+    }),
   );
 }
 
