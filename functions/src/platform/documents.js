@@ -2,6 +2,8 @@ import { AppError, FORMAT_VERSION, toChinaDay } from '@xincheng/domain';
 
 import { db } from './firebase.js';
 
+const DELETION_PAGE_SIZE = 100;
+
 export function getTimestamp() {
   return new Date().toISOString();
 }
@@ -51,8 +53,11 @@ export async function listRecords(query, transaction) {
 
 /** Deletes every document that `query` matches, with its subcollections. */
 export async function deleteMatchingDocuments(query) {
-  const snapshot = await query.select().get();
-  await Promise.all(snapshot.docs.map((document) => db.recursiveDelete(document.ref)));
+  let page;
+  do {
+    page = await query.select().limit(DELETION_PAGE_SIZE).get();
+    await Promise.all(page.docs.map((document) => db.recursiveDelete(document.ref)));
+  } while (page.size === DELETION_PAGE_SIZE);
 }
 
 /** Reads the documents `ids` of `collection` in one request. A missing one is null. */
