@@ -19,11 +19,13 @@ import { createScreeningFeature } from './screening/index.js';
 import { createSubsidiesFeature } from './subsidies/index.js';
 import { createWalletFeature } from './wallet/index.js';
 
+// An account's data is deleted in this order. The wallet is first because it calls the payment
+// partner, whose outage must stop a deletion before any data is removed.
 const FEATURE_FACTORIES = [
+  createWalletFeature,
   createCalculatorsFeature,
   createCompanyFeature,
   createEmployeesFeature,
-  createWalletFeature,
   createAdvisersFeature,
   createOrdersFeature,
   createPurchasesFeature,

@@ -1,3 +1,4 @@
+import { addCompanyAdmin } from '../../../test/support/company.js';
 import {
   expectError,
   queryRecords,
@@ -93,6 +94,15 @@ describe('deleting an account', () => {
     expect(await readOwnerId()).toBeNull();
     expect(await readRecord(`Employee/${walletId}`)).toMatchObject({ walletUserId: null });
     expect(await queryRecords('LedgerEntry', 'employeeId', walletId)).toHaveLength(2);
+  });
+
+  test('removes nothing while the partner is unavailable', async () => {
+    const { admin, user, payAmount, setBehavior } = await createLinkedWallet();
+    await payAmount(100_00);
+    await addCompanyAdmin(admin, user);
+    await setBehavior({ isUnavailable: true });
+    await expectError(user.call('deleteAccount'), 'wallet_partner_unavailable');
+    expect(await readRecord(`Profile/${user.id}`)).toMatchObject({ role: 'admin' });
   });
 
   test('leaves a later merchant refund in the wallet', async () => {
