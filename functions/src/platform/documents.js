@@ -2,6 +2,8 @@ import { AppError, FORMAT_VERSION, toChinaDay } from '@xincheng/domain';
 
 import { db } from './firebase.js';
 
+const DELETION_PAGE_SIZE = 100;
+
 export function getTimestamp() {
   return new Date().toISOString();
 }
@@ -13,7 +15,11 @@ export function getToday() {
 
 /** Returns `fields` with the metadata that every new document carries. */
 export function stampDocument(fields) {
-  const timestamp = getTimestamp();
+  return stampDocumentAt(getTimestamp(), fields);
+}
+
+/** Like `stampDocument`, for a document created at `timestamp`. */
+export function stampDocumentAt(timestamp, fields) {
   return { formatVersion: FORMAT_VERSION, createdAt: timestamp, updatedAt: timestamp, ...fields };
 }
 
@@ -27,10 +33,15 @@ export async function findRecord(reference, transaction) {
   return toRecord(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
+/** Throws `not_found` when `record`, which was read from `reference`, is null. */
+export function assertRecordExists(record, reference) {
+  if (!record) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+}
+
 /** Like `findRecord`, but throws `not_found` when the document is missing. */
 export async function getRecord(reference, transaction) {
   const record = await findRecord(reference, transaction);
-  if (!record) throw new AppError('not_found', `Document ${reference.path} does not exist`);
+  assertRecordExists(record, reference);
   return record;
 }
 
@@ -42,8 +53,11 @@ export async function listRecords(query, transaction) {
 
 /** Deletes every document that `query` matches, with its subcollections. */
 export async function deleteMatchingDocuments(query) {
-  const snapshot = await query.select().get();
-  await Promise.all(snapshot.docs.map((document) => db.recursiveDelete(document.ref)));
+  let page;
+  do {
+    page = await query.select().limit(DELETION_PAGE_SIZE).get();
+    await Promise.all(page.docs.map((document) => db.recursiveDelete(document.ref)));
+  } while (page.size === DELETION_PAGE_SIZE);
 }
 
 /** Reads the documents `ids` of `collection` in one request. A missing one is null. */
