@@ -47,6 +47,14 @@ describe('applyLifeEvent', () => {
     expect(applyEvent(fields, 'onboard').status).toBe('active');
   });
 
+  test('a start after the planned end of probation drops the probation', () => {
+    const fields = { status: 'onboarding', probationEndDate: '2026-03-01' };
+    expect(applyEvent(fields, 'onboard')).toMatchObject({
+      status: 'active',
+      probationEndDate: null,
+    });
+  });
+
   test('the first start sets the hire date', () => {
     expect(applyEvent({ status: 'onboarding' }, 'onboard').hireDate).toBe('2026-03-02');
   });

@@ -53,7 +53,12 @@ export function applyLifeEvent(employee, event) {
     );
   }
   if (employee.status === 'onboarding' && event.kind === 'onboard') {
-    return { status: employee.probationEndDate ? status : 'active', hireDate: event.date };
+    const hireDate = event.date;
+    const hasProbation =
+      Boolean(employee.probationEndDate) && employee.probationEndDate >= hireDate;
+    return hasProbation
+      ? { status, hireDate }
+      : { status: 'active', hireDate, probationEndDate: null };
   }
   const department = event.kind === 'transfer' ? event.department : employee.department;
   return { status, department, lastEventDate: event.date };

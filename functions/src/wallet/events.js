@@ -18,6 +18,7 @@ function createReconciliationRecord({ event, reason, now }) {
     employeeId: event.walletId ?? null,
     sequence: event.sequence ?? null,
     topUpId: event.topUpId ?? null,
+    grantId: event.grantId ?? null,
   });
 }
 

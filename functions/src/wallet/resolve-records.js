@@ -1,7 +1,7 @@
 import { AppError } from '@xincheng/domain';
 
 import { requireAdvisedRecord } from './access.js';
-import { eventReceipts, reconciliationRecords, wallets } from './collections.js';
+import { eventReceipts, grants, reconciliationRecords, wallets } from './collections.js';
 import { syncTopUp, syncWallet } from './events.js';
 import { createEmptyWallet } from './ledger.js';
 import { findRecord, getRecord, stampDocumentAt } from '../platform/documents.js';
@@ -15,15 +15,23 @@ function syncRecordSource(context, { employeeId, topUpId }) {
 /** Skips the event without moving money, which unblocks its wallet's sequence and the cursor. */
 function dismissEvent({ getNow }, reference, resolution) {
   return db.runTransaction(async (transaction) => {
-    const { status, companyId, employeeId, sequence } = await getRecord(reference, transaction);
+    const { status, companyId, employeeId, grantId, sequence } = await getRecord(
+      reference,
+      transaction,
+    );
     if (status !== 'open') return;
     const wallet = employeeId && (await findRecord(wallets.doc(employeeId), transaction));
+    const grant = grantId && (await findRecord(grants.doc(grantId), transaction));
     const now = getNow();
 
     if (sequence === (wallet?.lastEventSequence ?? 0) + 1) {
       const newWalletFields = wallet ? {} : { ...createEmptyWallet(now), companyId };
       const fields = { ...newWalletFields, lastEventSequence: sequence, updatedAt: now };
       transaction.set(wallets.doc(employeeId), fields, { merge: true });
+    }
+    // Recovery would otherwise request the dismissed revocation again on every run.
+    if (grant?.refundRequestedAt) {
+      transaction.update(grants.doc(grantId), { refundRequestedAt: null, updatedAt: now });
     }
     transaction.create(
       eventReceipts.doc(reference.id),

@@ -169,6 +169,18 @@ describe('an event that contradicts the ledger', () => {
     expect(await readBalanceFen()).toBe(50_00);
   });
 
+  test('ends the refund request of a revocation that is dismissed', async () => {
+    const { recordId, grantId } = await injectFaultyEvent((scenario) => ({
+      type: 'grant_revocation',
+      walletId: scenario.walletId,
+      grantId: scenario.grantId,
+      amountFen: 100_00,
+    }));
+    await db.doc(`BenefitGrant/${grantId}`).update({ refundRequestedAt: '2027-01-10T00:00:00Z' });
+    await resolveRecord(recordId, 'dismiss');
+    expect(await readRecord(`BenefitGrant/${grantId}`)).toMatchObject({ refundRequestedAt: null });
+  });
+
   test('stops the cursor until it is dismissed', async () => {
     const { recordId, walletId } = await injectExcessiveRefund();
     const { events } = await server.paymentPartner.listEvents({ walletId, afterSequence: 0 });
