@@ -154,5 +154,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   close: { position: 'absolute', top: 18, right: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }));

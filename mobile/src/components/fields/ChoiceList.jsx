@@ -4,7 +4,7 @@ import { createStyleHook, RADII, SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, IconTile } from '../Icon';
 import { Column } from '../Layout';
-import { Touchable } from '../Touchable';
+import { RadioOption } from './RadioOption';
 
 /** Radio rows. `options` are `[{ value, label, description, icon, hue }]`. */
 export function ChoiceList({ options, value, onChange }) {
@@ -14,11 +14,9 @@ export function ChoiceList({ options, value, onChange }) {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            haptic="selection"
+            isSelected={isSelected}
             style={[styles.option, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
@@ -32,7 +30,7 @@ export function ChoiceList({ options, value, onChange }) {
               )}
             </Column>
             <Icon icon={Check} tone={isSelected ? 'accent' : 'transparent'} strokeWidth={2.5} />
-          </Touchable>
+          </RadioOption>
         );
       })}
     </Column>

@@ -4,31 +4,31 @@ import { useFormat } from '../../i18n/use-format';
 import { createStyleHook, RADII, SPACING, TOUCH_TARGET } from '../../theme';
 import { AppText } from '../AppText';
 import { Column } from '../Layout';
-import { Touchable } from '../Touchable';
 import { FieldMessage } from './FieldFrame';
+import { RadioOption } from './RadioOption';
 
 /** Two to four short `options` (`[{ value, label }]`) side by side. `label` is for screen readers. */
 export function SegmentedField({ label, options, value, onChange, error, hint }) {
   const styles = useStyles();
   const { formatValidation } = useFormat();
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <Column gap="xs">
       <View role="radiogroup" aria-label={label} style={styles.track}>
-        {options.map((option) => {
+        {options.map((option, index) => {
           const isSelected = option.value === value;
           return (
-            <Touchable
+            <RadioOption
               key={String(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              haptic="selection"
+              isSelected={isSelected}
               style={[styles.segment, isSelected && styles.selected]}
               onPress={() => onChange(option.value)}
             >
+              {index > 0 && !hasSelection && <View style={styles.separator} />}
               <AppText variant="label" tone={isSelected ? 'accent' : 'tertiary'} align="center">
                 {option.label}
               </AppText>
-            </Touchable>
+            </RadioOption>
           );
         })}
       </View>
@@ -50,6 +50,14 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control - 3,
+  },
+  separator: {
+    position: 'absolute',
+    top: SPACING.md,
+    bottom: SPACING.md,
+    left: 0,
+    width: 1,
+    backgroundColor: colors.skeleton,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.floating },
 }));
