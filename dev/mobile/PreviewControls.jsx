@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { waitForListenerRemoval } from './connect-emulators';
 import { usePreferences } from '../../mobile/src/data/PreferencesProvider';
 import { FEATURES } from '../../mobile/src/feature-list';
 import { navigationRef } from '../../mobile/src/navigation/AppNavigator';
@@ -18,6 +20,12 @@ export function PreviewControls() {
     globalThis.preview = {
       updatePreferences,
       signIn: (code) => createWechatProvider(firebase, { requestCode: () => code }).signIn(),
+      async stopListeners() {
+        onlineManager.setOnline(false);
+        // The screens unsubscribe in the render that follows.
+        await new Promise(requestAnimationFrame);
+        await waitForListenerRemoval(firebase);
+      },
       getRouteName: () => navigationRef.isReady() && navigationRef.getCurrentRoute().name,
       openRoute: (name, params) =>
         navigateToRoute(

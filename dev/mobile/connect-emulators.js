@@ -1,5 +1,5 @@
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator, doc, getDocFromServer } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { withListenerResync } from './listener-resync';
@@ -14,4 +14,12 @@ export function createEmulatorClient({ host, ports, persistence, projectId = PRO
   const origin = `http://${host}:${ports.firestore}`;
   const listenToRecords = withListenerResync(firebase.listenToRecords, { origin, projectId });
   return { ...firebase, listenToRecords };
+}
+
+/**
+ * Waits until the emulator has removed the listeners that the app has stopped, which it does before
+ * it answers a later request. It keeps running a closed client's other queries after every write.
+ */
+export async function waitForListenerRemoval({ db }) {
+  await getDocFromServer(doc(db, 'CityPolicy/none'));
 }

@@ -4,11 +4,11 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppError, toLocalDate } from '@xincheng/domain';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { doc, getDocFromServer, terminate } from 'firebase/firestore';
+import { terminate } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
 import { getEmulatorPorts } from '../../dev/backend/users';
-import { createEmulatorClient } from '../../dev/mobile/connect-emulators';
+import { createEmulatorClient, waitForListenerRemoval } from '../../dev/mobile/connect-emulators';
 import { App } from '../../mobile/src/App';
 import { createEncryptedStorage } from '../../mobile/src/data/encrypted-storage';
 import { getStorageName } from '../../mobile/src/data/user-storage';
@@ -66,9 +66,7 @@ export async function closeApp() {
   const { view, firebase } = runningApp;
   runningApp = null;
   view.unmount();
-  // The emulator keeps running a terminated client's queries after every write. An answer to a
-  // later request on the same stream shows that it has removed them.
-  await getDocFromServer(doc(firebase.db, 'CityPolicy/none'));
+  await waitForListenerRemoval(firebase);
   await terminate(firebase.db);
   await deleteApp(firebase.app);
 }
