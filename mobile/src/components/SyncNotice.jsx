@@ -61,10 +61,11 @@ function FailedEditsNotice({ failedEdits }) {
   );
 }
 
-/** The banners of a page: edits that the server refused, and being offline. */
+/** The banners of a page: edits that the server refused or did not answer, and being offline. */
 export function SyncNotice({ needsConnection }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { writeQueue } = useSession();
   const edits = useQueuedEdits();
   const failedEdits = edits.filter((edit) => edit.error);
   const pendingCount = edits.length - failedEdits.length;
@@ -72,6 +73,13 @@ export function SyncNotice({ needsConnection }) {
   return (
     <>
       {failedEdits.length > 0 && <FailedEditsNotice failedEdits={failedEdits} />}
+      {isOnline && edits.some((edit) => edit.isRetrying) && (
+        <Notice
+          hue="warning"
+          message={t('sync.retrying', { count: pendingCount })}
+          action={{ label: t('common.retry'), onPress: writeQueue.sendEdits }}
+        />
+      )}
       {!isOnline && (
         <Notice
           hue={needsConnection ? 'warning' : 'neutral'}

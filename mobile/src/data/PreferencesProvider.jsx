@@ -20,7 +20,8 @@ export function PreferencesProvider({ children }) {
   useEffect(() => {
     storage
       .getItem(STORAGE_NAME)
-      .then((json) => setPreferences({ ...DEFAULT_PREFERENCES, ...JSON.parse(json) }));
+      .then((json) => setPreferences({ ...DEFAULT_PREFERENCES, ...JSON.parse(json) }))
+      .catch(() => setPreferences(DEFAULT_PREFERENCES));
   }, [storage]);
 
   const value = useMemo(() => {

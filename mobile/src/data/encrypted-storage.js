@@ -3,14 +3,36 @@ import { FORMAT_VERSION } from '@xincheng/domain';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 const KEY_NAME = 'storage-key';
+const KEY_RETRY_DELAY_MS = 500;
+// The code of Android's DecryptException, which also wraps a Keystore that is briefly unavailable.
+const DECRYPT_ERROR_CODE = 'ERR_DECRYPT';
+const MAX_DECRYPT_FAILURE_COUNT = 4;
 
 /** On Android, `fromCombined` takes only bytes, although its type also allows base64. */
 function decodeBase64(base64) {
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
 }
 
+/**
+ * Resolves to the stored key, or to null if there is none or it repeatedly fails to decrypt. Any
+ * other error, such as a locked keychain, is retried without limit: a rejection would make Firebase
+ * Auth start signed out, and a change of user clears the previous user's data.
+ */
+async function readStoredKey(secureStore) {
+  let decryptFailureCount = 0;
+  while (decryptFailureCount < MAX_DECRYPT_FAILURE_COUNT) {
+    try {
+      return await secureStore.getItem(KEY_NAME);
+    } catch (error) {
+      if (error.code === DECRYPT_ERROR_CODE) decryptFailureCount += 1;
+      await new Promise((resolve) => setTimeout(resolve, KEY_RETRY_DELAY_MS));
+    }
+  }
+  return null;
+}
+
 async function loadKey(secureStore) {
-  const storedKey = await secureStore.getItem(KEY_NAME);
+  const storedKey = await readStoredKey(secureStore);
   if (storedKey) return AESEncryptionKey.import(storedKey, 'hex');
   const key = await AESEncryptionKey.generate();
   await secureStore.setItem(KEY_NAME, await key.encoded('hex'));

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AppError } from '@xincheng/domain';
 
 import {
   createUser,
@@ -58,6 +59,16 @@ test('a refused edit shows a banner until it is discarded', async () => {
   await press('处理');
   await press('放弃修改');
   await waitFor(() => expect(screen.queryByText('1 项修改未能同步')).toBeNull());
+});
+
+test('an edit that gets no answer shows a banner until it is sent', async () => {
+  const { firebase } = await launchApp({ user: await createUser({ profile: BEIJING_PROFILE }) });
+  await openRoute('Retirement');
+  firebase.callFunction.mockRejectedValueOnce(new AppError('unreachable', 'No answer'));
+  await press('保存测算');
+  await screen.findByText('连不上服务器，1 项修改会自动重试');
+  await press('重试');
+  await waitFor(() => expect(screen.queryByText(/^连不上服务器/)).toBeNull());
 });
 
 test('Firestore, the device and the function logs hold no wage or birth date in clear', async () => {

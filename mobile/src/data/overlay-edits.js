@@ -1,10 +1,19 @@
+const PREDICATES_BY_OPERATOR = {
+  '==': (fieldValue, value) => fieldValue === value,
+  '>': (fieldValue, value) => fieldValue > value,
+  in: (fieldValue, values) => values.includes(fieldValue),
+  'array-contains': (fieldValues, value) => fieldValues?.includes(value),
+};
+
+/** Evaluates a query's `filters` on the device. A filter with another operator matches nothing. */
+export function matchesFilters(record, filters) {
+  return filters.every(([field, operator, value]) =>
+    PREDICATES_BY_OPERATOR[operator]?.(record[field], value),
+  );
+}
+
 function matchesQuery(record, { id, filters = [] }) {
-  if (id) return record.id === id;
-  return filters.every(([field, operator, value]) => {
-    if (operator === '==') return record[field] === value;
-    if (operator === 'in') return value.includes(record[field]);
-    return operator === 'array-contains' && Boolean(record[field]?.includes(value));
-  });
+  return id ? record.id === id : matchesFilters(record, filters);
 }
 
 /** Returns the result `records` of `recordQuery` as it will be once `edit` is applied. */

@@ -9,8 +9,8 @@ export function useQueuedEdits() {
 }
 
 /**
- * Returns a mutation that queues `{ collection, action, recordId, patch, localFields }`, online or
- * offline. It succeeds with the record id once the edit is stored on the device.
+ * Returns a mutation that queues `{ collection, action, recordId, patch, localFields, isMergeable }`,
+ * online or offline. It succeeds with the record id once the edit is stored on the device.
  */
 export function useEditMutation(options) {
   const { writeQueue } = useSession();

@@ -16,7 +16,13 @@ export function useUpdateProfile() {
   const { userId, writeQueue } = useSession();
   return useCallback(
     (patch) =>
-      writeQueue.enqueueEdit({ collection: 'Profile', action: 'update', recordId: userId, patch }),
+      writeQueue.enqueueEdit({
+        collection: 'Profile',
+        action: 'update',
+        recordId: userId,
+        patch,
+        isMergeable: true,
+      }),
     [userId, writeQueue],
   );
 }

@@ -17,9 +17,50 @@ function findNextEdit(edits) {
   );
 }
 
+function haveCommonField(first, second) {
+  const firstFields = { ...first.patch, ...first.localFields };
+  return Object.keys(second.patch).some((name) => name in firstFields);
+}
+
+/**
+ * Merges the next mergeable edit of the record into `refusedEdit`, which is then sent again. That
+ * correction overtakes other edits only if they change none of its fields. The result takes the
+ * correction's operation id, which was never sent and so has no receipt on the server.
+ */
+function mergeCorrection(edits, refusedEdit) {
+  const laterEdits = edits.filter(
+    (edit) => edit !== refusedEdit && isSameRecord(edit, refusedEdit),
+  );
+  const correction = laterEdits.find(
+    (edit, index) =>
+      edit.isMergeable &&
+      !laterEdits.slice(0, index).some((earlierEdit) => haveCommonField(earlierEdit, edit)),
+  );
+  if (!correction) return edits;
+  const mergedEdit = {
+    ...refusedEdit,
+    operationId: correction.operationId,
+    patch: { ...refusedEdit.patch, ...correction.patch },
+    localFields: { ...refusedEdit.localFields, ...correction.localFields },
+    error: undefined,
+  };
+  return edits
+    .filter((edit) => edit !== correction)
+    .map((edit) => (edit === refusedEdit ? mergedEdit : edit));
+}
+
+function mergeCorrections(edits) {
+  return edits.filter((edit) => edit.error && edit.isMergeable).reduce(mergeCorrection, edits);
+}
+
+function updateEdit(edits, operationId, changes) {
+  return edits.map((edit) => (edit.operationId === operationId ? { ...edit, ...changes } : edit));
+}
+
 /**
  * The stored queue of a user's edits. They are sent in order with `sendEdit`, and the server applies
  * each operation id once. A refused edit keeps its `error` and holds back only its own record.
+ * An edit that got no answer is marked `isRetrying`.
  */
 export function createWriteQueue({ storage, userId, sendEdit, onApplied }) {
   const storageName = getStorageName(userId, QUEUE_ITEM);
@@ -35,7 +76,7 @@ export function createWriteQueue({ storage, userId, sendEdit, onApplied }) {
   }
 
   function saveEdits(nextEdits) {
-    publishEdits(nextEdits);
+    publishEdits(mergeCorrections(nextEdits));
     if (edits.length === 0) return storage.removeItem(storageName);
     return storage.setItem(storageName, JSON.stringify(edits));
   }
@@ -45,18 +86,19 @@ export function createWriteQueue({ storage, userId, sendEdit, onApplied }) {
   }
 
   function setEditError(operationId, error) {
-    return saveEdits(
-      edits.map((edit) => (edit.operationId === operationId ? { ...edit, error } : edit)),
-    );
+    return saveEdits(updateEdit(edits, operationId, { error, isRetrying: false }));
   }
 
   /** Returns false when the server was not reached, which stops the run. */
   async function sendOneEdit(edit) {
-    const { localFields, error: previousError, ...request } = edit;
+    const { localFields, isMergeable, isRetrying, error: previousError, ...request } = edit;
     try {
       await sendEdit(request);
     } catch ({ code, details }) {
-      if (TRANSIENT_ERROR_CODES.includes(code)) return false;
+      if (TRANSIENT_ERROR_CODES.includes(code)) {
+        publishEdits(updateEdit(edits, edit.operationId, { isRetrying: true }));
+        return false;
+      }
       if (isStarted) await setEditError(edit.operationId, { code, details });
       return true;
     }
@@ -83,13 +125,23 @@ export function createWriteQueue({ storage, userId, sendEdit, onApplied }) {
     }
   }
 
-  /** Stores an edit and resolves to its record id. `localFields` show until the server answers. */
-  async function enqueueEdit({ collection, action, recordId = randomUUID(), patch, localFields }) {
+  /**
+   * Stores an edit and resolves to its record id. `localFields` show until the server answers.
+   * `isMergeable` marks a `patch` of plain field values, which can correct a refused one.
+   */
+  async function enqueueEdit({
+    collection,
+    action,
+    recordId = randomUUID(),
+    patch,
+    localFields,
+    isMergeable,
+  }) {
     const edit = {
       operationId: randomUUID(),
       authorId: userId,
       createdAt: new Date().toISOString(),
-      ...{ collection, action, recordId, patch, localFields },
+      ...{ collection, action, recordId, patch, localFields, isMergeable },
     };
     try {
       await saveEdits([...edits, edit]);

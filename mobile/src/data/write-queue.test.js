@@ -44,6 +44,66 @@ test('a refused edit holds back only its own record', async () => {
   await waitFor(() => expect(listSteps(queue.getEdits())).toEqual([1, 2]));
 });
 
+describe('a correction', () => {
+  const TAKEN_NUMBER = 'A1';
+  const RECORD = { collection: 'Employee', recordId: 'a' };
+  const CREATE = {
+    ...RECORD,
+    action: 'create',
+    isMergeable: true,
+    patch: { name: '陈明', number: TAKEN_NUMBER },
+  };
+  const CORRECTION = { ...RECORD, action: 'update', isMergeable: true, patch: { number: 'A2' } };
+  const EXIT = { ...RECORD, action: 'update', patch: { lifeEvent: 'leave' } };
+  const CORRECTED_CREATE = { action: 'create', patch: { name: '陈明', number: 'A2' } };
+
+  let sendEdit;
+  const listRequests = () => sendEdit.mock.calls.map(([request]) => request);
+  const waitForEmptyQueue = () => waitFor(() => expect(queue.getEdits()).toEqual([]));
+
+  async function enqueueRefusedCreate() {
+    await queue.enqueueEdit(CREATE);
+    await waitFor(() => expect(queue.getEdits()[0].error).toBeDefined());
+  }
+
+  beforeEach(() => {
+    sendEdit = jest.fn(async ({ patch }) => {
+      if (patch.number === TAKEN_NUMBER) throw new AppError('employee_number_taken', 'Refused');
+    });
+    return startQueue(sendEdit);
+  });
+
+  test('is merged into the refused create under a new operation id', async () => {
+    await enqueueRefusedCreate();
+    await queue.enqueueEdit(CORRECTION);
+    await waitForEmptyQueue();
+    const [refusedRequest, ...laterRequests] = listRequests();
+    expect(laterRequests).toMatchObject([CORRECTED_CREATE]);
+    expect(laterRequests[0].operationId).not.toBe(refusedRequest.operationId);
+  });
+
+  test('that was queued before the refusal is merged too', async () => {
+    await Promise.all([CREATE, CORRECTION].map(queue.enqueueEdit));
+    await waitForEmptyQueue();
+    expect(listRequests().at(-1)).toMatchObject(CORRECTED_CREATE);
+  });
+
+  test('overtakes an edit that is not mergeable', async () => {
+    await enqueueRefusedCreate();
+    await queue.enqueueEdit(EXIT);
+    await queue.enqueueEdit(CORRECTION);
+    await waitForEmptyQueue();
+    expect(listRequests().slice(1)).toMatchObject([CORRECTED_CREATE, EXIT]);
+  });
+
+  test('does not overtake an edit of the same field', async () => {
+    await enqueueRefusedCreate();
+    await queue.enqueueEdit({ ...EXIT, localFields: { number: '' } });
+    await queue.enqueueEdit(CORRECTION);
+    expect(queue.getEdits()).toHaveLength(3);
+  });
+});
+
 test('an edit whose answer was lost is sent again with the same operation id', async () => {
   const sendEdit = jest.fn().mockRejectedValueOnce(new AppError('unreachable', 'No answer'));
   await startQueue(sendEdit);

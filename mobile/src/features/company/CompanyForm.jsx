@@ -156,7 +156,13 @@ function CompanyEditor({ company }) {
     },
   });
   const saveFields = (patch) =>
-    save.mutate({ collection: 'Company', action: 'update', recordId: company.id, patch });
+    save.mutate({
+      collection: 'Company',
+      action: 'update',
+      recordId: company.id,
+      patch,
+      isMergeable: true,
+    });
   return (
     <CompanyFormPage {...{ form, save }} saveLabel={t('common.save')} onSave={saveFields}>
       {discardSheet}

@@ -22,25 +22,30 @@ import { Page } from '../../components/Page';
 import { useSnackbar } from '../../components/Snackbar';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useDiscardGuard } from '../../components/use-discard-guard';
+import { getChangedFields } from '../../data/changed-fields';
 import { getToday } from '../../data/clock';
 import { CompanyGate } from '../company';
 
 const USUAL_PROBATION_MONTH_COUNT = 3;
+const STATUSES_BEFORE_CONFIRMATION = ['onboarding', 'probation'];
 // Offline, an employee from the mirrored list has no identity digits. The form then hides the field
 // and holds this value, which is never sent since only changed fields are.
 const UNREAD_ID_LAST4 = '0000';
 
-function ProbationField({ hireDate, value, onChange, ...props }) {
+/** Without `hasSwitch`, only a stored end date shows, which must not precede the hire date. */
+function ProbationField({ hireDate, hasSwitch, value, onChange, ...props }) {
   const { t } = useTranslation();
   const usualEndDate = addDaysToDay(addMonthsToDay(hireDate, USUAL_PROBATION_MONTH_COUNT), -1);
   return (
     <>
-      <SwitchField
-        label={t('employees.form.hasProbation')}
-        hint={t('employees.form.probationHint', { dayCount: PROBATION_REMINDER_DAY_COUNT })}
-        value={Boolean(value)}
-        onChange={(hasProbation) => onChange(hasProbation ? usualEndDate : null)}
-      />
+      {hasSwitch && (
+        <SwitchField
+          label={t('employees.form.hasProbation')}
+          hint={t('employees.form.probationHint', { dayCount: PROBATION_REMINDER_DAY_COUNT })}
+          value={Boolean(value)}
+          onChange={(hasProbation) => onChange(hasProbation ? usualEndDate : null)}
+        />
+      )}
       {Boolean(value) && (
         <DateField
           label={t('employees.fields.probationEndDate')}
@@ -52,7 +57,7 @@ function ProbationField({ hireDate, value, onChange, ...props }) {
   );
 }
 
-function EmployeeFields({ form, company, hasIdField }) {
+function EmployeeFields({ form, company, hasIdField, hasProbationSwitch }) {
   const { t } = useTranslation();
   const bindField = (name) => ({ form, name, label: t(`employees.fields.${name}`) });
   return (
@@ -92,6 +97,7 @@ function EmployeeFields({ form, company, hasIdField }) {
           name="probationEndDate"
           as={ProbationField}
           hireDate={form.watch('hireDate')}
+          hasSwitch={hasProbationSwitch}
         />
       </SurfaceCard>
     </>
@@ -110,6 +116,7 @@ function EmployeeForm({ company, employee }) {
   const { showSuccess } = useSnackbar();
   const [initialValues] = useState(() => getInitialValues(employee));
   const [hasIdField] = useState(!employee || 'idLast4' in employee);
+  const hasProbationSwitch = !employee || STATUSES_BEFORE_CONFIRMATION.includes(employee.status);
   const form = useSchemaForm(employeeSchema, initialValues);
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const edits = useEmployeeEdits({
@@ -119,11 +126,8 @@ function EmployeeForm({ company, employee }) {
     },
   });
 
-  // Only changed fields are sent, so that another admin's edits to the others survive.
-  function saveChanges(values) {
-    const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
-    edits.updateEmployee(employee, Object.fromEntries(changes));
-  }
+  const saveChanges = (values) =>
+    edits.updateEmployee(employee, getChangedFields(values, initialValues));
   const saveValues = employee ? saveChanges : (values) => edits.addEmployee(company.id, values);
 
   const footer = (
@@ -138,7 +142,7 @@ function EmployeeForm({ company, employee }) {
   );
   return (
     <Page footer={footer}>
-      <EmployeeFields {...{ form, company, hasIdField }} />
+      <EmployeeFields {...{ form, company, hasIdField, hasProbationSwitch }} />
       {discardSheet}
     </Page>
   );

@@ -1,3 +1,4 @@
+import { toChinaDay } from '@xincheng/domain';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '../../components/Button';
@@ -34,6 +35,13 @@ function useLifeEvents({ id, companyId }) {
   return { ...list, records: [...queuedEvents.reverse(), ...list.records] };
 }
 
+/** True for an employee who was added ahead of the hire date and left without being onboarded. */
+function hasLeftBeforeStart({ status, hireDate, createdAt }, events) {
+  const wasAddedAhead = hireDate > toChinaDay(createdAt);
+  const firstEvent = events.at(-1);
+  return wasAddedAhead && (firstEvent ? firstEvent.kind === 'leave' : status === 'left');
+}
+
 function useTimelineEntries(employee, events) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -60,11 +68,12 @@ function useTimelineEntries(employee, events) {
 
   // The first start is the hire date. It has an event only if it was recorded after the employee.
   const startEvent = events.find((event) => event.isFirstStart);
+  const startEntry = createEntry({ ...startEvent, id: 'start', kind: 'onboard', date: hireDate });
   const hasProbationEnd = status === 'probation' && probationEndDate;
   return [
     ...(hasProbationEnd ? [createUpcomingEntry('probationEnd', probationEndDate)] : []),
     ...events.filter((event) => event !== startEvent).map(createEntry),
-    createEntry({ ...startEvent, id: 'start', kind: 'onboard', date: hireDate }),
+    ...(hasLeftBeforeStart(employee, events) ? [] : [startEntry]),
   ];
 }
 

@@ -6,6 +6,7 @@ import Download from 'lucide-react-native/icons/download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RosterPreview } from './RosterPreview';
@@ -51,18 +52,18 @@ function TemplateButton() {
   );
 }
 
-function FilePickerPage({ preview }) {
+function FilePickerPage({ upload }) {
   const { t } = useTranslation();
   return (
     <Page>
       <FileField
         label={t('employees.import.pickFile')}
         hint={t('employees.import.pickFileHint', { limit: LIMITS.rosterRowCount })}
-        isLoading={preview.isPending}
+        isLoading={upload.isPending}
         isDisabled={!useIsOnline()}
-        onPress={() => preview.mutate()}
+        onPress={() => upload.mutate()}
       />
-      <ErrorNotice error={preview.error} />
+      <ErrorNotice error={upload.error} />
       <RowGroup>
         {Object.entries(APPEARANCES_BY_TIP).map(([name, appearance]) => (
           <ListRow
@@ -107,23 +108,30 @@ function ImportResultPage({ result, onRestart }) {
 function RosterImport({ companyId }) {
   const callFunction = useCallFunction();
   const importing = useCallableMutation('importRoster', { timeoutMs: IMPORT_TIMEOUT_MS });
+  const [preview, setPreview] = useState(null);
   // No type filter: Android and chat apps label CSV and XLSX files with many different MIME types.
-  const preview = useUploadMutation({
+  const upload = useUploadMutation({
     handleUpload: async (file) => ({
       file,
       result: await callFunction('importRoster', { companyId, file, isPreview: true }),
     }),
+    // A cancelled picker resolves to null, which keeps the current preview.
+    onSuccess: (nextPreview) => nextPreview && setPreview(nextPreview),
   });
 
   function pickAnotherFile() {
     importing.reset();
-    preview.mutate();
+    upload.mutate();
   }
 
-  if (importing.data)
-    return <ImportResultPage result={importing.data} onRestart={pickAnotherFile} />;
-  if (!preview.data) return <FilePickerPage preview={preview} />;
-  const { file, result } = preview.data;
+  function restartImport() {
+    setPreview(null);
+    pickAnotherFile();
+  }
+
+  if (importing.data) return <ImportResultPage result={importing.data} onRestart={restartImport} />;
+  if (!preview || upload.isPending || upload.error) return <FilePickerPage upload={upload} />;
+  const { file, result } = preview;
   return (
     <RosterPreview
       fileName={file.name}

@@ -53,7 +53,7 @@ function PreviewRow({ employee }) {
   );
 }
 
-function RosterSummary({ fileName, result, onChangeFile }) {
+function RosterSummary({ fileName, result, isImporting, onChangeFile }) {
   const { t } = useTranslation();
   return (
     <SurfaceCard>
@@ -62,7 +62,11 @@ function RosterSummary({ fileName, result, onChangeFile }) {
         <AppText variant="strong" numberOfLines={2} style={{ flex: 1 }}>
           {fileName}
         </AppText>
-        <TextButton label={t('employees.import.changeFile')} onPress={onChangeFile} />
+        <TextButton
+          label={t('employees.import.changeFile')}
+          isDisabled={isImporting}
+          onPress={onChangeFile}
+        />
       </Row>
       <StackedBar
         segments={GROUPS.map((group) => ({
@@ -115,7 +119,7 @@ export function RosterPreview({ fileName, result, importing, onImport, onChangeF
   );
   return (
     <ListPage list={{ records }} renderRow={renderRow} footer={footer}>
-      <RosterSummary {...{ fileName, result, onChangeFile }} />
+      <RosterSummary {...{ fileName, result, onChangeFile }} isImporting={importing.isPending} />
       {filledGroups.length > 1 && (
         <SegmentedField
           label={t('employees.import.title')}

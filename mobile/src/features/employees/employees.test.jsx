@@ -10,7 +10,7 @@ import {
   setOnline,
   typeText,
 } from '../../../../test/support/app';
-import { addEmployee, createCompany } from '../../../../test/support/company';
+import { addEmployee, createCompany, recordLifeEvent } from '../../../../test/support/company';
 import { readDocuments, writeDocuments } from '../../../../test/support/emulator-data';
 import { getToday } from '../../data/clock';
 
@@ -25,7 +25,7 @@ async function launchWithEmployees(routeName, ...people) {
   const readEmployees = () => readDocuments('Employee', ['companyId', '==', companyId]);
   const expectStored = (expected) =>
     waitFor(async () => expect(await readEmployees()).toMatchObject(expected));
-  return { employees, services, expectStored };
+  return { admin, employees, services, expectStored };
 }
 
 const waitForAbsence = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
@@ -75,6 +75,20 @@ describe('offline', () => {
     await expectStored([{ name: '李雷', status: 'left' }]);
   });
 
+  test('an exit moves the employee to the leavers', async () => {
+    await launchWithEmployees('Employees', { name: '陈明' });
+    await screen.findByText('陈明');
+    await setOnline(false);
+    await press(/陈明/);
+    await press('办理离职');
+    await press('确认离职');
+    await screen.findByText('已离职');
+    await press('返回');
+    await waitForAbsence('陈明');
+    await press('已离职');
+    expect(await screen.findByText('陈明')).toBeOnTheScreen();
+  });
+
   test('an edit of a listed employee leaves the identity digits alone', async () => {
     const { services } = await launchWithEmployees('Employees', { name: '陈明' });
     await screen.findByText('陈明');
@@ -92,6 +106,38 @@ describe('offline', () => {
       ),
     );
   });
+});
+
+test('a refused employee is stored once the employee number is corrected', async () => {
+  const { expectStored } = await launchWithEmployees('Employees', { employeeNumber: 'A1' });
+  await press('添加员工');
+  await typeText('姓名', '李雷');
+  await typeText('工号', 'A1');
+  await typeText('身份证后四位', '038X');
+  await press('保存');
+  await screen.findByText('1 项修改未能同步');
+  await press(/李雷/);
+  await press('编辑');
+  await typeText('工号', 'A2');
+  await press('保存');
+  await expectStored(expect.arrayContaining([expect.objectContaining({ employeeNumber: 'A2' })]));
+});
+
+test('the form of an active employee has no probation switch', async () => {
+  await launchWithEmployees('Employees', { name: '陈明' });
+  await press(/陈明/);
+  await press('编辑');
+  await screen.findByDisplayValue('陈明');
+  expect(screen.queryByText('有试用期')).toBeNull();
+});
+
+test('the history of someone who left before starting has no start', async () => {
+  const hireDate = addDaysToDay(getToday(), 10);
+  const { admin, employees } = await launchWithEmployees('Employees', { hireDate });
+  await recordLifeEvent(admin, employees[0].id, 'leave', { note: '未报到' });
+  await openRoute('Employee', { employeeId: employees[0].id });
+  await screen.findByText('未报到');
+  expect(screen.queryByText('入职')).toBeNull();
 });
 
 test('reconnecting keeps what was typed into the edit form', async () => {
@@ -128,6 +174,48 @@ test('an employee with grants is archived, as the confirmation says', async () =
   await screen.findByText('归档陈明的档案？');
   await press('归档');
   await expectStored([{ isArchived: true }]);
+});
+
+test('a just-archived employee opens before the server answers', async () => {
+  const { employees, expectStored } = await launchWithEmployees('Employees', { name: '陈明' });
+  await writeDocuments({ [`Employee/${employees[0].id}`]: { hasGrants: true } });
+  await press(/陈明/);
+  await screen.findByText('1234');
+  await press('归档');
+  await screen.findByText('归档陈明的档案？');
+  await press('归档');
+  await expectStored([{ isArchived: true }]);
+  await press('已归档');
+  await screen.findByText('陈明');
+  await setOnline(false);
+  await press(/陈明/);
+  expect(await screen.findByText('任职记录')).toBeOnTheScreen();
+});
+
+describe('changing the roster file', () => {
+  async function previewRoster() {
+    const { services } = await launchWithEmployees('RosterImport');
+    const roster = Buffer.from('姓名,身份证号,入职日期\n陈明,002X,2023/3/1');
+    services.files.pickFiles.mockResolvedValue([createPickedFile('花名册.csv', roster)]);
+    await press('选择花名册文件');
+    await screen.findByText('花名册.csv');
+    return services;
+  }
+
+  test('keeps the preview when the picker is cancelled', async () => {
+    const { files } = await previewRoster();
+    files.pickFiles.mockResolvedValue([]);
+    await press('换文件');
+    await press('导入 1 名员工');
+    expect(await screen.findByText('已导入 1 名员工')).toBeOnTheScreen();
+  });
+
+  test('is disabled during an import', async () => {
+    const { firebase } = await previewRoster();
+    firebase.callFunction.mockReturnValueOnce(new Promise(() => {}));
+    await press('导入 1 名员工');
+    await waitFor(() => expect(screen.getByRole('button', { name: '换文件' })).toBeDisabled());
+  });
 });
 
 test('a roster import shows the bad row and adds the good one', async () => {

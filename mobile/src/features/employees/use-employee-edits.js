@@ -13,19 +13,21 @@ import { useEditMutation } from '../../data/use-edits';
  */
 export function useEmployeeEdits({ onSuccess }) {
   const { mutate, isPending, error } = useEditMutation({ onSuccess });
-  const queueEdit = (action, recordId, patch, localFields) =>
-    mutate({ collection: 'Employee', action, recordId, patch, localFields });
+  const queueEdit = (action, recordId, edit) =>
+    mutate({ collection: 'Employee', action, recordId, ...edit });
 
   function addEmployee(companyId, fields) {
     const patch = { ...fields, companyId, status: getInitialEmployeeStatus(fields, getToday()) };
     const searchKeys = createEmployeeSearchKeys(fields);
-    queueEdit('create', undefined, patch, { searchKeys, isArchived: false, walletUserId: null });
+    const localFields = { searchKeys, isArchived: false, walletUserId: null };
+    queueEdit('create', undefined, { patch, localFields, isMergeable: true });
   }
 
   function updateEmployee(employee, changes) {
     const isRenamed = 'name' in changes || 'employeeNumber' in changes;
     const searchKeys = createEmployeeSearchKeys({ ...employee, ...changes });
-    queueEdit('update', employee.id, changes, isRenamed ? { searchKeys } : {});
+    const localFields = isRenamed ? { searchKeys } : {};
+    queueEdit('update', employee.id, { patch: changes, localFields, isMergeable: true });
   }
 
   return {
@@ -34,8 +36,12 @@ export function useEmployeeEdits({ onSuccess }) {
     addEmployee,
     updateEmployee,
     recordLifeEvent: (employee, lifeEvent) =>
-      queueEdit('update', employee.id, { lifeEvent }, applyLifeEvent(employee, lifeEvent)),
+      queueEdit('update', employee.id, {
+        patch: { lifeEvent },
+        localFields: applyLifeEvent(employee, lifeEvent),
+      }),
     deleteEmployee: (employee) => queueEdit('delete', employee.id),
-    restoreEmployee: (employee) => queueEdit('update', employee.id, { isArchived: false }),
+    restoreEmployee: (employee) =>
+      queueEdit('update', employee.id, { patch: { isArchived: false } }),
   };
 }

@@ -7,7 +7,9 @@ import {
 
 import { useDebouncedValue } from '../../components/fields/SearchField';
 import { useIsOnline } from '../../data/connection';
+import { matchesFilters, overlayEdits } from '../../data/overlay-edits';
 import { useSession } from '../../data/SessionProvider';
+import { useQueuedEdits } from '../../data/use-edits';
 import { useRecord, useRecords } from '../../data/use-records';
 
 const PAGE_SIZE = 50;
@@ -46,21 +48,46 @@ function createListQuery(criteria) {
   };
 }
 
-const PREDICATES_BY_OPERATOR = {
-  '==': (fieldValue, value) => fieldValue === value,
-  '>': (fieldValue, value) => fieldValue > value,
-  in: (fieldValue, values) => values.includes(fieldValue),
-  'array-contains': (fieldValues, value) => fieldValues.includes(value),
-};
+/** Returns the newest cached `record` of the employee with the `recordQuery` that holds it, if any. */
+function findCachedEmployee(queryClient, userId, employeeId) {
+  const [newestEntry] = queryClient
+    .getQueriesData({ queryKey: [userId, 'records', { collection: 'Employee' }] })
+    .map(([queryKey, data]) => ({
+      recordQuery: queryKey.at(-1),
+      record: data?.records?.find(({ id }) => id === employeeId),
+    }))
+    .filter(({ record }) => record)
+    .sort((first, second) =>
+      (second.record.updatedAt ?? '').localeCompare(first.record.updatedAt ?? ''),
+    );
+  return newestEntry;
+}
 
-/** Applies `filters` on the device: a queued edit can move an employee out of a list. */
-function selectMatches(list, filters) {
-  const records = list.records.filter((employee) =>
-    filters.every(([field, operator, value]) =>
-      PREDICATES_BY_OPERATOR[operator](employee[field], value),
-    ),
+/** Returns the employees who have queued edits, as they will be once those are applied. */
+function useEditedEmployees() {
+  const queryClient = useQueryClient();
+  const { userId } = useSession();
+  const edits = useQueuedEdits().filter((edit) => edit.collection === 'Employee');
+  return [...new Set(edits.map((edit) => edit.recordId))].flatMap((id) => {
+    const record = findCachedEmployee(queryClient, userId, id)?.record;
+    return overlayEdits(record ? [record] : [], edits, { collection: 'Employee', id });
+  });
+}
+
+/**
+ * Reads `recordQuery` and applies `filters` on the device, because a queued edit can move an
+ * employee into or out of a list.
+ */
+function useMatchingEmployees(recordQuery, filters) {
+  const list = useRecords(recordQuery);
+  const unlistedEmployees = useEditedEmployees().filter(
+    (employee) => !list.records.some(({ id }) => id === employee.id),
   );
-  return { ...list, records };
+  const records = [...unlistedEmployees, ...list.records].filter((employee) =>
+    matchesFilters(employee, filters),
+  );
+  if (records.length === 0) return { ...list, records };
+  return { ...list, records, isLoading: false, error: null };
 }
 
 /**
@@ -73,18 +100,8 @@ export function useEmployeeSearch({ companyId, searchText = '', view = 'current'
   const isOnline = useIsOnline();
   const searchKey = toEmployeeSearchKey(useDebouncedValue(searchText));
   const criteria = { companyId, view, department, searchKey };
-  const list = useRecords(createListQuery(isOnline ? criteria : { companyId, view }));
-  return selectMatches(list, createFilters(criteria));
-}
-
-/** Returns the query of a cached list that holds the employee, or null. */
-function findCachedListQuery(queryClient, userId, employeeId) {
-  const cachedLists = queryClient.getQueriesData({
-    queryKey: [userId, 'records', { collection: 'Employee' }],
-  });
-  const [queryKey] =
-    cachedLists.find(([, data]) => data?.records?.some(({ id }) => id === employeeId)) ?? [];
-  return queryKey?.at(-1) ?? null;
+  const recordQuery = createListQuery(isOnline ? criteria : { companyId, view });
+  return useMatchingEmployees(recordQuery, createFilters(criteria));
 }
 
 /**
@@ -95,10 +112,13 @@ export function useEmployee(employeeId) {
   const queryClient = useQueryClient();
   const { userId } = useSession();
   const query = useRecord('Employee', employeeId, { withEncryptedFields: true });
-  const isUnanswered = query.isLoading || ['offline', 'unreachable'].includes(query.error?.code);
-  const list = useRecords(
-    isUnanswered ? findCachedListQuery(queryClient, userId, employeeId) : null,
-  );
+  // An empty result is no answer: a delete empties the cached one even if the server only archived
+  // the employee. A deleted employee is answered with `forbidden`.
+  const isUnanswered = query.error
+    ? ['offline', 'unreachable'].includes(query.error.code)
+    : !query.record;
+  const cachedEntry = isUnanswered ? findCachedEmployee(queryClient, userId, employeeId) : null;
+  const list = useRecords(cachedEntry?.recordQuery ?? null);
   const listedRecord = list.records.find(({ id }) => id === employeeId);
   return listedRecord ? { ...query, record: listedRecord, isLoading: false, error: null } : query;
 }
@@ -112,8 +132,8 @@ export function useProbationEmployees(companyId) {
     ['probationEndDate', '>', ''],
   ];
   const orderBy = ['probationEndDate', 'asc'];
-  return selectMatches(
-    useRecords({ collection: 'Employee', filters, orderBy, isMirrored: true }),
+  return useMatchingEmployees(
+    { collection: 'Employee', filters, orderBy, isMirrored: true },
     filters,
   );
 }
