@@ -17,7 +17,7 @@ export async function captureJoining(driver, { server }) {
   const user = await server.createUser();
   await driver.signIn(user);
   await driver.open('Wallet');
-  await driver.waitForText('还没有加入企业');
+  await driver.waitForText('还没有开通钱包');
   await driver.capture('wallet-no-company');
   await driver.press('输入邀请码');
   await driver.type('邀请码', 'ABCDE-FGHJK');

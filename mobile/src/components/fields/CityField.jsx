@@ -31,9 +31,19 @@ function CityChoices({ value, locationError, onChange }) {
   const { t } = useTranslation();
   const { formatCity, formatError } = useFormat();
   const [searchText, setSearchText] = useState('');
-  const locate = useLocateCity({ onSuccess: (cityCode) => onChange(cityCode) });
+  const locate = useLocateCity();
   const cities = searchCities(searchText);
   const error = locate.isIdle ? locationError : locate.error;
+
+  // A callback passed to `mutate` does not run after a reset or after the sheet has unmounted.
+  const locateCity = () =>
+    locate.mutate(undefined, { onSuccess: (cityCode) => onChange(cityCode) });
+
+  function pickCity(cityCode) {
+    locate.reset();
+    onChange(cityCode);
+  }
+
   return (
     <>
       <SearchField label={t('city.search')} value={searchText} onChange={setSearchText} />
@@ -45,7 +55,7 @@ function CityChoices({ value, locationError, onChange }) {
           icon={LocateFixed}
           variant="tonal"
           isLoading={locate.isPending}
-          onPress={locate.mutate}
+          onPress={locateCity}
         />
       )}
       <Row gap="none" isWrapping style={{ columnGap: 8 }}>
@@ -54,7 +64,7 @@ function CityChoices({ value, locationError, onChange }) {
             key={code}
             label={formatCity(code)}
             isSelected={code === value}
-            onPress={() => onChange(code)}
+            onPress={() => pickCity(code)}
           />
         ))}
       </Row>

@@ -6,7 +6,7 @@ import { SegmentedField } from './SegmentedField';
 import { getToday } from '../../data/clock';
 
 const TYPICAL_AGE_MONTHS = 35 * 12;
-const FEMALE_CATEGORIES = ['female_cadre', 'female_worker'];
+export const FEMALE_CATEGORIES = ['female_cadre', 'female_worker'];
 
 export function BirthDateField(props) {
   const { t } = useTranslation();

@@ -22,6 +22,7 @@ import { useSnackbar } from '../../components/Snackbar';
 import { StepDots } from '../../components/StepDots';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useDiscardGuard } from '../../components/use-discard-guard';
+import { getChangedFields } from '../../data/changed-fields';
 import { getToday } from '../../data/clock';
 import { useProfile, useUpdateProfile } from '../../data/use-profile';
 
@@ -48,11 +49,9 @@ export function ProfileFormScreen({ navigation, route }) {
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const isSetup = route.name === 'ProfileSetup';
 
-  // Only changed fields are sent, so that another device's edits to the others survive.
   function saveChanges(values) {
     const fields = { ...values, category: getCategoryForGender(values.category, values.gender) };
-    const changes = Object.entries(fields).filter(([name, value]) => value !== initialValues[name]);
-    return updateProfile(Object.fromEntries(changes));
+    return updateProfile(getChangedFields(fields, initialValues));
   }
 
   const save = useMutation({
@@ -91,15 +90,8 @@ export function ProfileFormScreen({ navigation, route }) {
           <BoundField form={form} name="cityCode" as={CityField} />
         </FieldRow>
         <BoundField form={form} name="gender" as={GenderField} />
-        <FieldRow>
-          <BoundField form={form} name="birthDate" as={BirthDateField} />
-          <BoundField
-            form={form}
-            name="category"
-            as={CategoryField}
-            gender={form.watch('gender')}
-          />
-        </FieldRow>
+        <BoundField form={form} name="birthDate" as={BirthDateField} isClearable />
+        <BoundField form={form} name="category" as={CategoryField} gender={form.watch('gender')} />
       </SurfaceCard>
       <SurfaceCard title={t('account.profile.insurance')}>
         <FieldRow>

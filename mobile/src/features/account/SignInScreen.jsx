@@ -66,6 +66,10 @@ function BrandIntro() {
 function ProviderButton({ provider, isLoading, onPress }) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
+  // Apple's button has no busy state.
+  if (provider.id === 'apple' && isLoading) {
+    return <Button label={t('account.signIn.inProgress')} variant="neutral" isLoading />;
+  }
   if (provider.id === 'apple') {
     return (
       <AppleAuthenticationButton
@@ -101,6 +105,10 @@ export function SignInScreen() {
     },
   });
 
+  function startSignIn(provider) {
+    if (!signIn.isPending) signIn.mutate(provider);
+  }
+
   function changeConsent(value) {
     setHasConsent(value);
     signIn.reset();
@@ -120,7 +128,7 @@ export function SignInScreen() {
               key={provider.id}
               provider={provider}
               isLoading={signIn.isPending && signIn.variables === provider}
-              onPress={() => signIn.mutate(provider)}
+              onPress={() => startSignIn(provider)}
             />
           ))}
           <Button

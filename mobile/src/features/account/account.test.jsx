@@ -57,6 +57,18 @@ describe('the profile form', () => {
     });
   });
 
+  test('removes a cleared birth date', async () => {
+    const user = await createUser({ profile: { birthDate: '1965-01-01' } });
+    await launchApp({ user });
+    await openRoute('Profile');
+    await press('清除出生日期');
+    await press('保存');
+    await waitFor(async () => {
+      const profiles = await user.call('readRecords', { collection: 'Profile', ids: [user.id] });
+      expect(profiles).toMatchObject([{ birthDate: null }]);
+    });
+  });
+
   test('asks before it drops typed text', async () => {
     await launchApp({ user: await createUser() });
     await openRoute('Profile');

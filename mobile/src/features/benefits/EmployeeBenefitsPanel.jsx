@@ -48,7 +48,10 @@ function InviteButton({ companyId, employee }) {
       />
       <InviteSheet
         invite={invite}
-        replacement={{ ...replace, start: () => replace.mutate({ ...input, shouldReplace: true }) }}
+        replacement={{
+          ...replace,
+          replaceCode: () => replace.mutate({ ...input, shouldReplace: true }),
+        }}
         onClose={() => setInvite(null)}
       />
     </>

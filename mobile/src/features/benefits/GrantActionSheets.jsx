@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatAmount } from '../../components/AmountText';
@@ -12,21 +12,29 @@ import { DetailPanel, DetailRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useCallableMutation } from '../../data/use-callable';
 
+const getTargetId = ({ batchId, grantId }) => grantId ?? batchId;
+
 /** Resends the `count` failed grants of `target` (`{ batchId, grantId }`) and opens the new batch. */
 export function ResendSheet({ isOpen, target, count, amountFen, onClose, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatAmount = useFormatAmount();
-  // A retry after a lost answer keeps the id, and so finds the batch that it created.
-  const [requestId, setRequestId] = useState(randomUUID);
+  // A retry after a lost answer keeps its target's id, and so finds the batch that it created.
+  const requestIdsByTarget = useRef({});
   const resend = useCallableMutation('resendGrants', {
-    onSuccess({ batchId }) {
-      setRequestId(randomUUID());
+    onSuccess({ batchId }, input) {
+      delete requestIdsByTarget.current[getTargetId(input)];
       onClose();
       navigation.push('GrantBatch', { batchId });
     },
   });
   const amount = formatAmount(amountFen, { isMaskable: false });
+
+  function resendGrants() {
+    const targetId = getTargetId(target);
+    requestIdsByTarget.current[targetId] ??= randomUUID();
+    resend.mutate({ ...target, requestId: requestIdsByTarget.current[targetId] });
+  }
 
   function closeSheet() {
     resend.reset();
@@ -42,7 +50,7 @@ export function ResendSheet({ isOpen, target, count, amountFen, onClose, childre
       confirmLabel={t('benefits.resend.confirm')}
       isLoading={resend.isPending}
       error={resend.error}
-      onConfirm={() => resend.mutate({ ...target, requestId })}
+      onConfirm={resendGrants}
       onClose={closeSheet}
     >
       {children}

@@ -65,7 +65,8 @@ function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRec
   const { t } = useTranslation();
   const { formatError, formatTimestamp } = useFormat();
   const formatAmount = useFormatReviewedAmount();
-  const { error, unconfirmedGrant, isPending, hasBatch, canDiscard, submit, discard } = submission;
+  const { error, unconfirmedGrant, isPending, hasBatch, canDiscard, submitGrant, discardGrant } =
+    submission;
   const shortfallFen =
     availableFen === undefined ? 0 : sumAmounts(request.recipients) - availableFen;
 
@@ -76,8 +77,11 @@ function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRec
         hue: hasBatch ? 'success' : 'warning',
         message: t(`benefits.review.${key}.message`),
       },
-      action: { label: t(`benefits.review.${key}.action`), run: () => submit(unconfirmedGrant) },
-      dismissal: canDiscard && { label: t('benefits.review.discard'), run: discard },
+      action: {
+        label: t(`benefits.review.${key}.action`),
+        onPress: () => submitGrant(unconfirmedGrant),
+      },
+      dismissal: canDiscard && { label: t('benefits.review.discard'), onPress: discardGrant },
     };
   }
   if (shortfallFen > 0) {
@@ -87,7 +91,7 @@ function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRec
       action: {
         label: t('benefits.review.topUp'),
         shouldClose: true,
-        run: () => onTopUp(shortfallFen),
+        onPress: () => onTopUp(shortfallFen),
       },
     };
   }
@@ -97,19 +101,22 @@ function useReviewStep({ request, availableFen, submission, onTopUp, onRemoveRec
       notice: { hue: 'warning', message: t('benefits.review.duplicate', { time }) },
       action: {
         label: t('benefits.review.grantAgain'),
-        run: () => submit({ ...request, isDuplicateConfirmed: true }),
+        onPress: () => submitGrant({ ...request, isDuplicateConfirmed: true }),
       },
     };
   }
   const notice = error && { hue: 'danger', message: formatError(error) };
   if (error?.code === 'wallet_recipient_ineligible') {
-    const run = () => onRemoveRecipients(error.details.employeeIds);
+    const onPress = () => onRemoveRecipients(error.details.employeeIds);
     return {
       notice,
-      action: { label: t('benefits.review.removeIneligible'), shouldClose: true, run },
+      action: { label: t('benefits.review.removeIneligible'), shouldClose: true, onPress },
     };
   }
-  return { notice, action: { label: t('benefits.review.confirm'), run: () => submit(request) } };
+  return {
+    notice,
+    action: { label: t('benefits.review.confirm'), onPress: () => submitGrant(request) },
+  };
 }
 
 function ReviewFooter({ onClose, ...props }) {
@@ -119,13 +126,13 @@ function ReviewFooter({ onClose, ...props }) {
   const isOnline = useIsOnline();
 
   function dismissReview() {
-    if (dismissal) dismissal.run();
+    if (dismissal) dismissal.onPress();
     onClose();
   }
 
   function runAction() {
     if (action.shouldClose) onClose();
-    action.run();
+    action.onPress();
   }
 
   return (

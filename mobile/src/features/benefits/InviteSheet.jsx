@@ -1,8 +1,4 @@
 import { toChinaDay } from '@xincheng/domain';
-import { setStringAsync } from 'expo-clipboard';
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -12,23 +8,15 @@ import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFormat } from '../../i18n/use-format';
 import { createStyleHook, RADII, SPACING } from '../../theme';
-import { useCompany } from '../company';
+import { CopyInvitationButton, useCompany } from '../company';
 
 function InviteContent({ invite, replacement }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDay } = useFormat();
   const { company } = useCompany();
-  const [copiedCode, setCopiedCode] = useState(null);
   const { code } = invite;
   const day = formatDay(toChinaDay(invite.expiresAt));
-  const isCopied = copiedCode === code;
-
-  async function copyInvitation() {
-    const values = { name: invite.name, company: company.name, code, day };
-    await setStringAsync(t('benefits.invites.invitation', values));
-    setCopiedCode(code);
-  }
 
   return (
     <>
@@ -42,17 +30,21 @@ function InviteContent({ invite, replacement }) {
       </Column>
       <Footnote>{t('benefits.invites.sheetNote')}</Footnote>
       <ErrorNotice error={replacement?.error} />
-      <Button
-        label={isCopied ? t('common.copied') : t('benefits.invites.copy')}
-        icon={isCopied ? Check : Copy}
-        onPress={copyInvitation}
+      <CopyInvitationButton
+        label={t('benefits.invites.copy')}
+        text={t('benefits.invites.invitation', {
+          name: invite.name,
+          company: company.name,
+          code,
+          day,
+        })}
       />
       {replacement && (
         <Button
           label={t('benefits.invites.replace')}
           variant="neutral"
           isLoading={replacement.isPending}
-          onPress={replacement.start}
+          onPress={replacement.replaceCode}
         />
       )}
     </>
@@ -61,7 +53,7 @@ function InviteContent({ invite, replacement }) {
 
 /**
  * Shows an invite of `issueWalletInvites`, and is closed without one. The optional `replacement`
- * is `{ start, isPending, error }`, which voids the code for a new one.
+ * is `{ replaceCode, isPending, error }`, which voids the code for a new one.
  */
 export function InviteSheet({ invite, replacement, onClose }) {
   const { t } = useTranslation();

@@ -64,7 +64,7 @@ export function TopUpResultScreen({ navigation, route }) {
   const outcome = isOpen && result === 'paid' ? 'waiting' : topUp?.status;
   usePartnerRefresh({ topUpId }, isOpen);
 
-  /** After a payment it skips the filled form, from which the same amount could be paid again. */
+  /** After a payment it skips the form and returns to the screen that needed the funds. */
   function leaveResult() {
     const isAboveForm = navigation.getState().routes.at(-2)?.name === 'TopUp';
     navigation.pop(isAboveForm && result !== undefined ? 2 : 1);

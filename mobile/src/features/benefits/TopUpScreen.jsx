@@ -54,7 +54,10 @@ function TopUpForm({ company, initialAmountFen }) {
     orderBy: ['createdAt', 'desc'],
   });
   const startTopUp = ({ amountFen }) =>
-    topUp.mutate({ companyId: company.id, requestId: randomUUID(), amountFen });
+    topUp.mutate(
+      { companyId: company.id, requestId: randomUUID(), amountFen },
+      { onSuccess: () => form.reset({ amountFen: null }) },
+    );
 
   return (
     <ListPage

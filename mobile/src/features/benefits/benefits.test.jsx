@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '@xincheng/domain';
 
-import { createUser, launchApp, openRoute, press, typeText } from '../../../../test/support/app';
+import {
+  createUser,
+  launchApp,
+  openRoute,
+  press,
+  typeText,
+  waitForSheetToClose,
+} from '../../../../test/support/app';
 import { recordLifeEvent } from '../../../../test/support/company';
 import { readDocuments } from '../../../../test/support/emulator-data';
 import { partner, payFromWallet } from '../../../../test/support/wallet';
@@ -160,6 +167,25 @@ describe('a batch', () => {
     await expectText('已到账');
   });
 
+  test('keeps one resend request id for each grant', async () => {
+    const { services, employees, grant } = await launchAsAdmin();
+    for (const { id } of employees) await partner.setBehavior(id, { grants: 'reject' });
+    await openRoute('GrantBatch', { batchId: (await grant(100_00)).batchId });
+    for (const name of [/陈明/, /周航/, /陈明/]) {
+      await press(name);
+      await press('重发这笔福利');
+      services.firebase.callFunction.mockRejectedValueOnce(
+        new AppError('unreachable', 'No answer'),
+      );
+      await press('确认重发');
+      await press('取消');
+      await waitForSheetToClose();
+    }
+    const [first, other, retry] = listCallInputs(services, 'resendGrants');
+    expect(other.requestId).not.toBe(first.requestId);
+    expect(retry).toEqual(first);
+  });
+
   test('stops asking for attention once its failures are dismissed', async () => {
     const { employees, grant } = await launchAsAdmin();
     await partner.setBehavior(employees[1].id, { grants: 'reject' });
@@ -244,6 +270,17 @@ test('a top-up that was left unpaid can be continued', async () => {
   payOnPartnerPage(services);
   await press('继续支付');
   await expectText('¥6,000.00');
+});
+
+test('going back from a top-up finds the form empty', async () => {
+  const { services } = await launchAsAdmin();
+  await openRoute('TopUp');
+  await press('¥5,000');
+  payOnPartnerPage(services);
+  await press('去支付');
+  await expectText('充值已到账');
+  await press('返回');
+  expect(await screen.findByLabelText('充值金额')).toHaveDisplayValue('');
 });
 
 test('the exported invite codes are those on the screen', async () => {

@@ -60,8 +60,8 @@ export function useGrantSubmission(companyId, onAccepted) {
     error: mutation.error,
     hasBatch: batchQuery.record !== null,
     canDiscard: !batchQuery.isLoading && !batchQuery.error && batchQuery.record === null,
-    submit: mutation.mutate,
+    submitGrant: mutation.mutate,
     clearError: mutation.reset,
-    discard: () => saveUnconfirmedGrant(null),
+    discardGrant: () => saveUnconfirmedGrant(null),
   };
 }

@@ -6,7 +6,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { CALCULATOR_KINDS, createInitialInput, PROFILE_FIELDS_BY_INPUT } from './calculator-kinds';
-import { useHeadline } from './use-headline';
+import { MaskedAmountsNotice } from './MaskedAmountsNotice';
+import { useDescribeCalculation } from './use-describe-calculation';
 import { Button, IconButton } from '../../components/Button';
 import { Footnote, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -71,7 +72,7 @@ function KeepInProfileButton({ calculator: { kind, input } }) {
 function SavedResultNotice({ calculation }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormat();
-  const describeCalculation = useHeadline();
+  const describeCalculation = useDescribeCalculation();
   return (
     <Notice
       hue="accent"
@@ -88,6 +89,7 @@ export function CalculatorPage({ calculator, period, footnote, children }) {
   const { formatCity, formatMonth } = useFormat();
   const { params } = useRoute();
   const { isSignedIn } = useSession();
+  const hasAmounts = calculator.kind !== 'retirement';
   const periodText =
     period &&
     t('calculators.period', {
@@ -96,6 +98,7 @@ export function CalculatorPage({ calculator, period, footnote, children }) {
     });
   return (
     <Page action={isSignedIn && <SaveButton calculator={calculator} />}>
+      {hasAmounts && <MaskedAmountsNotice />}
       {params?.saved && <SavedResultNotice calculation={params.saved} />}
       {children}
       {period?.notices.length > 0 && (

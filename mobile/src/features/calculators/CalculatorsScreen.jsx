@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { CalculationRow, useSavedCalculations } from './saved-calculations';
+import { CalculationRow } from './CalculationRow';
+import { useSavedCalculations } from './use-saved-calculations';
 import { TextButton } from '../../components/Button';
 import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CALCULATOR_KINDS, createInitialInput, getOpeningMonth } from './calculator-kinds';
-import { useSavedCalculations } from './saved-calculations';
 import { useCalculation } from './use-calculator-form';
 import { usePolicy } from './use-policy';
+import { useSavedCalculations } from './use-saved-calculations';
 import { useFormatAmount } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { Button, TextButton } from '../../components/Button';
@@ -18,19 +18,22 @@ import { Touchable } from '../../components/Touchable';
 import { getToday } from '../../data/clock';
 import { useProfile } from '../../data/use-profile';
 import { useFormat } from '../../i18n/use-format';
-import { useOpenRoute } from '../../navigation/routes';
+import { useOpenRoute, useRoutes } from '../../navigation/routes';
 
-/** Calculates from the Profile, or from the latest saved inputs when the Profile is incomplete. */
+/** Calculates from the latest saved inputs overlaid with the Profile, or alone if the two conflict. */
 function useOwnResult(kind, policy) {
   const profile = useProfile();
   const openRoute = useOpenRoute();
   const savedInput = useSavedCalculations().records.find((record) => record.kind === kind)?.inputs;
-  const profileInput = useMemo(() => createInitialInput(kind, profile), [kind, profile]);
-  const hasProfileResult = useCalculation(kind, profileInput, policy).result !== null;
-  const input = hasProfileResult ? profileInput : (savedInput ?? profileInput);
+  const mergedInput = useMemo(
+    () => createInitialInput(kind, profile, savedInput),
+    [kind, profile, savedInput],
+  );
+  const hasMergedResult = useCalculation(kind, mergedInput, policy).result !== null;
+  const input = hasMergedResult ? mergedInput : (savedInput ?? mergedInput);
   const { result } = useCalculation(kind, input, policy);
-  const open = () => openRoute(CALCULATOR_KINDS[kind].routeName, { inputs: input });
-  return { input, result, open };
+  const openCalculator = () => openRoute(CALCULATOR_KINDS[kind].routeName, { inputs: input });
+  return { input, result, openCalculator };
 }
 
 function useRetirementTexts(result) {
@@ -51,13 +54,19 @@ function useRetirementTexts(result) {
 /** The main card of Home for a user without a wallet: the countdown to retirement. */
 export function RetirementHero() {
   const { t } = useTranslation();
-  const { result, open } = useOwnResult('retirement', usePolicy());
+  const { result, openCalculator } = useOwnResult('retirement', usePolicy());
   const texts = useRetirementTexts(result);
   if (!texts) {
     return (
       <HeroCard
         label={t('calculators.home.heroLabel')}
-        footer={<Button label={t('calculators.home.heroAction')} variant="onHero" onPress={open} />}
+        footer={
+          <Button
+            label={t('calculators.home.heroAction')}
+            variant="onHero"
+            onPress={openCalculator}
+          />
+        }
       >
         <AppText variant="largeTitle" tone="onHero">
           {t('calculators.home.heroQuestion')}
@@ -66,7 +75,7 @@ export function RetirementHero() {
     );
   }
   return (
-    <Touchable onPress={open}>
+    <Touchable onPress={openCalculator}>
       <HeroCard label={t('calculators.home.countdown')} caption={texts.date}>
         <FigureText text={texts.remaining} tone="onHero" />
       </HeroCard>
@@ -74,9 +83,9 @@ export function RetirementHero() {
   );
 }
 
-function FigureCard({ kind, label, figure, caption, onPress }) {
+function FigureCard({ routeName, label, figure, caption, onPress }) {
   const { t } = useTranslation();
-  const { icon, hue } = CALCULATOR_KINDS[kind];
+  const { icon, hue } = useRoutes().find((route) => route.name === routeName);
   return (
     <SurfaceCard style={{ flex: 1 }} onPress={onPress}>
       <IconTile icon={icon} hue={hue} size={40} />
@@ -93,7 +102,7 @@ function FigureCard({ kind, label, figure, caption, onPress }) {
           {figure ?? t('calculators.home.calculate')}
         </AppText>
         <AppText variant="caption" tone="tertiary">
-          {caption ?? t(`calculators.home.prompts.${kind}`)}
+          {caption}
         </AppText>
       </Column>
     </SurfaceCard>
@@ -103,15 +112,32 @@ function FigureCard({ kind, label, figure, caption, onPress }) {
 function SalaryCard({ policy }) {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
-  const { input, result, open } = useOwnResult('salary', policy);
+  const { input, result, openCalculator } = useOwnResult('salary', policy);
   const payslip = result?.months[getOpeningMonth(input, getToday()) - 1];
   return (
     <FigureCard
-      kind="salary"
+      routeName="Salary"
       label={t('calculators.home.net')}
       figure={payslip && formatAmount(payslip.netFen)}
-      caption={payslip && t('calculators.home.tax', { amount: formatAmount(payslip.taxFen) })}
-      onPress={open}
+      caption={
+        payslip
+          ? t('calculators.home.tax', { amount: formatAmount(payslip.taxFen) })
+          : t('calculators.home.prompts.salary')
+      }
+      onPress={openCalculator}
+    />
+  );
+}
+
+function LaborFeeCard() {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  return (
+    <FigureCard
+      routeName="LaborFee"
+      label={t('calculators.laborFee.title')}
+      caption={t('calculators.home.prompts.laborFee')}
+      onPress={() => openRoute('LaborFee')}
     />
   );
 }
@@ -119,22 +145,26 @@ function SalaryCard({ policy }) {
 function PensionCard({ policy }) {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
-  const { result, open } = useOwnResult('pension', policy);
+  const { result, openCalculator } = useOwnResult('pension', policy);
   const formatRounded = (amountFen) => ({ amount: formatAmount(amountFen, { decimals: 'never' }) });
   return (
     <FigureCard
-      kind="pension"
+      routeName="PensionGap"
       label={t('calculators.pension.title')}
       figure={result && t('calculators.perMonth', formatRounded(result.gapFen))}
-      caption={result && t('calculators.home.estimate', formatRounded(result.estimate.pensionFen))}
-      onPress={open}
+      caption={
+        result
+          ? t('calculators.home.estimate', formatRounded(result.estimate.pensionFen))
+          : t('calculators.home.prompts.pension')
+      }
+      onPress={openCalculator}
     />
   );
 }
 
 function RetirementRow({ policy }) {
   const { t } = useTranslation();
-  const { result, open } = useOwnResult('retirement', policy);
+  const { result, openCalculator } = useOwnResult('retirement', policy);
   const texts = useRetirementTexts(result);
   return (
     <RowGroup>
@@ -143,7 +173,7 @@ function RetirementRow({ policy }) {
         title={texts ? t('calculators.home.countdown') : t('calculators.retirement.title')}
         subtitle={texts?.date ?? t('calculators.retirement.description')}
         trailing={texts && <AppText variant="heading">{texts.remaining}</AppText>}
-        onPress={open}
+        onPress={openCalculator}
       />
     </RowGroup>
   );
@@ -154,6 +184,7 @@ export function CalculatorSummary({ hasRetirementRow }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const policy = usePolicy();
+  const isFreelancer = useProfile().category === 'flexible';
   return (
     <>
       <SectionHeading
@@ -167,7 +198,7 @@ export function CalculatorSummary({ hasRetirementRow }) {
       />
       {hasRetirementRow && <RetirementRow policy={policy} />}
       <Row align="stretch">
-        <SalaryCard policy={policy} />
+        {isFreelancer ? <LaborFeeCard /> : <SalaryCard policy={policy} />}
         <PensionCard policy={policy} />
       </Row>
     </>

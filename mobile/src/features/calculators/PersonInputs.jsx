@@ -4,13 +4,12 @@ import { FieldRow } from '../../components/fields/FieldFrame';
 import {
   BirthDateField,
   CategoryField,
+  FEMALE_CATEGORIES,
   GenderField,
   getCategoryForGender,
 } from '../../components/fields/PersonFields';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { SwitchField } from '../../components/fields/ToggleField';
-
-const FEMALE_POSTS = ['female_cadre', 'female_worker'];
 
 /** The fields that decide a retirement date. A woman is also asked for her post or her track. */
 export function PersonInputs({ calculator: { input, bindField, updateInput } }) {
@@ -33,7 +32,7 @@ export function PersonInputs({ calculator: { input, bindField, updateInput } }) 
       {isWoman && category !== 'flexible' && (
         <SegmentedField
           label={t('calculators.retirement.post')}
-          options={FEMALE_POSTS.map((value) => ({
+          options={FEMALE_CATEGORIES.map((value) => ({
             value,
             label: t(`calculators.retirement.posts.${value}`),
           }))}

@@ -2,9 +2,10 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalculationRow } from './CalculationRow';
 import { CALCULATOR_KINDS } from './calculator-kinds';
-import { CalculationRow, useSavedCalculations } from './saved-calculations';
-import { useHeadline } from './use-headline';
+import { useDescribeCalculation } from './use-describe-calculation';
+import { useSavedCalculations } from './use-saved-calculations';
 import { ChipFilter } from '../../components/Chip';
 import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Column, Row } from '../../components/Layout';
@@ -15,7 +16,7 @@ import { useOpenRoute } from '../../navigation/routes';
 export function SavedCalculationsScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const describeCalculation = useHeadline();
+  const describeCalculation = useDescribeCalculation();
   const [kind, setKind] = useState(null);
   const list = useSavedCalculations(kind);
   const kindOptions = Object.keys(CALCULATOR_KINDS).map((value) => ({

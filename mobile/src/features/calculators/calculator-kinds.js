@@ -155,12 +155,12 @@ export const CALCULATOR_KINDS = {
   },
 };
 
-/** Returns a calculator's input as the Profile prefills it. */
-export function createInitialInput(kind, profile) {
+/** Returns a calculator's input as the Profile prefills it. `savedInput` fills the other fields. */
+export function createInitialInput(kind, profile, savedInput) {
   const { emptyInput, getPrefill } = CALCULATOR_KINDS[kind];
   const entries = Object.entries(emptyInput).map(([name, emptyValue]) => [
     name,
-    profile[PROFILE_FIELDS_BY_INPUT[name]] ?? emptyValue,
+    profile[PROFILE_FIELDS_BY_INPUT[name]] ?? savedInput?.[name] ?? emptyValue,
   ]);
   return { ...Object.fromEntries(entries), ...getPrefill?.(profile) };
 }

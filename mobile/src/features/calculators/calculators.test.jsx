@@ -11,6 +11,7 @@ import {
   press,
   setDeviceDate,
   typeText,
+  waitForSheetToClose,
 } from '../../../../test/support/app';
 import { BEIJING_PROFILE, enterMaleBirthDate } from '../../../../test/support/calculators';
 import { readDocuments, writeDocuments } from '../../../../test/support/emulator-data';
@@ -105,6 +106,35 @@ describe('salary', () => {
     expect(onRender).toHaveBeenCalledTimes(1);
     expect(firebase.callFunction).not.toHaveBeenCalled();
   });
+});
+
+test.each(['Salary', 'LaborFee'])('a guest can unmask amounts on %s', async (routeName) => {
+  const { storage } = await launchApp();
+  await storage.setItem('preferences', JSON.stringify({ isAmountMasked: true }));
+  await launchApp();
+  await openRoute(routeName);
+  await press('显示金额');
+  expect(screen.queryByText('金额已隐藏')).toBeNull();
+});
+
+test('the comparison asks for cleared contribution years', async () => {
+  await launchApp({ user: await createUser({ profile: BEIJING_PROFILE }) });
+  await openRoute('SchemeComparison');
+  await typeText('缴费年限', '');
+  expect(screen.getByText('填写缴费年限开始对比')).toBeOnTheScreen();
+});
+
+test('a late location does not replace a city picked by hand', async () => {
+  const { location } = await launchApp();
+  let sendCoordinates;
+  location.getCoordinates.mockReturnValue(new Promise((resolve) => (sendCoordinates = resolve)));
+  await openRoute('Salary');
+  await openField('城市');
+  await press('使用当前位置');
+  await press('北京');
+  await act(async () => sendCoordinates({ latitude: 30.25, longitude: 120.16 }));
+  await waitForSheetToClose();
+  expect(screen.getByRole('button', { name: '城市, 北京' })).toBeOnTheScreen();
 });
 
 describe('a saved calculation', () => {

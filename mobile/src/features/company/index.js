@@ -8,6 +8,7 @@ import en from './locales/en.json';
 import zh from './locales/zh.json';
 
 export { CompanyGate } from './CompanyGate';
+export { CopyInvitationButton } from './CopyInvitationButton';
 export { useCompany } from './use-company';
 
 export const companyFeature = {

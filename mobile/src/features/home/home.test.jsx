@@ -34,3 +34,19 @@ test('the eye button hides every amount', async () => {
   await press('隐藏金额');
   expect(screen.queryByText(/¥/)).toBeNull();
 });
+
+test('the countdown keeps a saved input that the Profile does not hold', async () => {
+  const profile = { birthDate: '1990-01-01', gender: 'female', category: 'flexible' };
+  await launchApp({ user: await createUser({ profile }) });
+  await press(/距法定退休/);
+  await press(/按原 50 岁退休计算/, 'switch');
+  await press('保存测算');
+  await press('返回');
+  expect(await screen.findByText('2045年1月 · 55岁退休')).toBeOnTheScreen();
+});
+
+test('a freelancer gets the labor fee calculator instead of a payslip', async () => {
+  await launchApp({ user: await createUser({ profile: { category: 'flexible' } }) });
+  await press(/劳务报酬/);
+  expect(await screen.findByLabelText('税前报酬')).toBeOnTheScreen();
+});

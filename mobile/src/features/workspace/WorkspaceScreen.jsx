@@ -2,6 +2,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { EmployeeReminders } from './EmployeeReminders';
+import { ServiceShortcuts } from './ServiceShortcuts';
 import { TeamCard } from './TeamCard';
 import { IconButton } from '../../components/Button';
 import { Page } from '../../components/Page';
@@ -21,6 +22,7 @@ export function WorkspaceScreen() {
         <Page title={company.name} action={settingsButton}>
           <CompanyFundsPanel company={company} />
           <EmployeeReminders companyId={company.id} />
+          <ServiceShortcuts />
           <TeamCard company={company} />
         </Page>
       )}

@@ -72,7 +72,10 @@ export function SchemeComparisonScreen() {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
   const calculator = useCalculatorForm('compare');
-  const { input, result, bindField } = calculator;
+  const { input, result, errors, bindField } = calculator;
+  const prompt = input.cityCode
+    ? t('calculators.compare.yearsPrompt')
+    : t('calculators.compare.prompt');
   const tierOptions = result?.tiersFen.map((value) => ({
     value,
     label: t('calculators.compare.perYear', {
@@ -94,7 +97,7 @@ export function SchemeComparisonScreen() {
         ) : (
           <EmptyView
             icon={ChartColumn}
-            title={input.cityCode ? t('calculators.fixErrors') : t('calculators.compare.prompt')}
+            title={Object.keys(errors).length > 0 ? t('calculators.fixErrors') : prompt}
             message={t('calculators.compare.description')}
           />
         )}

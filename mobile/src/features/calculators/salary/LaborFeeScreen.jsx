@@ -13,6 +13,7 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { getToday } from '../../../data/clock';
 import { useFormat } from '../../../i18n/use-format';
 import { AmountRow } from '../AmountRow';
+import { MaskedAmountsNotice } from '../MaskedAmountsNotice';
 import { usePolicy } from '../use-policy';
 import { WaitingHero } from '../WaitingHero';
 
@@ -29,6 +30,7 @@ export function LaborFeeScreen() {
   const taxLabel = t('calculators.laborFee.tax');
   return (
     <Page>
+      <MaskedAmountsNotice />
       {result ? (
         <HeroCard
           label={t('calculators.laborFee.net')}

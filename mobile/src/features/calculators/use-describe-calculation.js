@@ -4,7 +4,7 @@ import { useFormatAmount } from '../../components/AmountText';
 import { useFormat } from '../../i18n/use-format';
 
 /** Returns `describeCalculation({ kind, outputs })`, which gives a saved result as one line. */
-export function useHeadline() {
+export function useDescribeCalculation() {
   const { t } = useTranslation();
   const { formatDay, formatMonth } = useFormat();
   const formatAmount = useFormatAmount();
