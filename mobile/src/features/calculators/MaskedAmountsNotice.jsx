@@ -12,7 +12,7 @@ export function MaskedAmountsNotice() {
   const showAmounts = () => updatePreferences({ isAmountMasked: false });
   return (
     <Notice
-      hue="neutral"
+      hue="accent"
       icon={EyeOff}
       message={t('calculators.masked')}
       action={{ label: t('common.showAmounts'), onPress: showAmounts }}

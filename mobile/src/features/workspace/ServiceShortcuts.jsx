@@ -10,6 +10,7 @@ export function ServiceShortcuts() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const routes = useRoutes();
+  // A screen renders once more after a change of role has removed the admin's routes.
   const tiles = ROUTE_NAMES.flatMap((name) => routes.filter((route) => route.name === name)).map(
     ({ name, icon, hue }) => ({
       label: t(`workspace.services.${name}`),

@@ -22,8 +22,8 @@ export function WorkspaceScreen() {
         <Page title={company.name} action={settingsButton}>
           <CompanyFundsPanel company={company} />
           <EmployeeReminders companyId={company.id} />
-          <ServiceShortcuts />
           <TeamCard company={company} />
+          <ServiceShortcuts />
         </Page>
       )}
     </CompanyGate>
