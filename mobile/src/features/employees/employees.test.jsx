@@ -204,10 +204,12 @@ describe('changing the roster file', () => {
 
   test('keeps the preview when the picker is cancelled', async () => {
     const { files } = await previewRoster();
-    files.pickFiles.mockResolvedValue([]);
+    let closePicker;
+    files.pickFiles.mockReturnValue(new Promise((resolve) => (closePicker = resolve)));
     await press('换文件');
-    await press('导入 1 名员工');
-    expect(await screen.findByText('已导入 1 名员工')).toBeOnTheScreen();
+    await waitForAbsence('花名册.csv');
+    closePicker([]);
+    expect(await screen.findByText('花名册.csv')).toBeOnTheScreen();
   });
 
   test('is disabled during an import', async () => {
