@@ -24,6 +24,12 @@ export function useFormatAmount() {
   );
 }
 
+/** Returns `formatPrice(priceFen)`. A price or a published figure shows while amounts are masked. */
+export function useFormatPrice() {
+  const formatAmount = useFormatAmount();
+  return (priceFen) => formatAmount(priceFen, { decimals: 'auto', isMaskable: false });
+}
+
 /** An amount, hidden while masking is on. It takes the options of `formatAmount` as props. */
 export function AmountText({
   amountFen,

@@ -1,7 +1,7 @@
 import { getClientPath, getUserThreadId, sumBy } from '@xincheng/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { useSession } from '../../data/SessionProvider';
 import { useProfile } from '../../data/use-profile';
 import { useRecord, useRecords } from '../../data/use-records';
@@ -59,10 +59,10 @@ export function useOpenThread() {
 /** Returns `formatEvent({ action, priceFen })`, the sentence for a step of an order. */
 export function useOrderEventText() {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   return ({ action, priceFen }) =>
     t(`orders.events.${action}`, {
-      price: formatAmount(priceFen ?? 0, { decimals: 'auto', isMaskable: false }),
+      price: formatPrice(priceFen ?? 0),
     });
 }
 

@@ -44,14 +44,14 @@ export function useAiConsent() {
 }
 
 /**
- * A mutation of the AI callable `name`. `start(input)` asks for consent if needed, and adds the
- * app's `language` to the input. Render `consentSheet` in the screen.
+ * A mutation of the AI callable `name`. `startRequest(input)` asks for consent if needed, and adds
+ * the app's `language` to the input. Render `consentSheet` in the screen.
  */
 export function useAiMutation(name, options) {
   const { i18n } = useTranslation();
   const { runWithConsent, consentSheet } = useAiConsent();
   const mutation = useCallableMutation(name, options);
-  const start = (input, callbacks) =>
+  const startRequest = (input, callbacks) =>
     runWithConsent(() => mutation.mutate({ ...input, language: i18n.language }, callbacks));
-  return { ...mutation, start, consentSheet };
+  return { ...mutation, startRequest, consentSheet };
 }

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,7 +12,7 @@ import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryPage } from '../../components/QueryPage';
-import { useSnackbar } from '../../components/Snackbar';
+import { useCopyText } from '../../components/use-copy-text';
 import { useIsOnline } from '../../data/connection';
 import { useCallFunction } from '../../data/use-callable';
 import { useRecord } from '../../data/use-records';
@@ -24,15 +23,13 @@ import { LegalNotice } from '../legal';
 function DocumentActions({ document: { id: documentId, template, fields, body, isPending } }) {
   const { t } = useTranslation();
   const { files } = useServices();
-  const { showSuccess, showError } = useSnackbar();
+  const copyText = useCopyText();
   const callFunction = useCallFunction();
   const openRoute = useOpenRoute();
   const isOnline = useIsOnline();
   const fileExport = useMutation({
     mutationFn: async () => files.shareFile(await callFunction('exportDocument', { documentId })),
   });
-  const copyBody = () =>
-    setStringAsync(body).then(() => showSuccess(t('common.copied')), showError);
   const canExport = isOnline && !isPending;
   return (
     <>
@@ -44,7 +41,7 @@ function DocumentActions({ document: { id: documentId, template, fields, body, i
           label={t('common.edit')}
           onPress={() => openRoute('DocumentForm', { template, documentId, fields })}
         />
-        <IconButton icon={Copy} label={t('documents.saved.copy')} onPress={copyBody} />
+        <IconButton icon={Copy} label={t('documents.saved.copy')} onPress={() => copyText(body)} />
         <Button
           label={t('documents.saved.export')}
           icon={FileDown}
@@ -60,7 +57,10 @@ function DocumentActions({ document: { id: documentId, template, fields, body, i
 
 export function DocumentScreen({ route }) {
   const { t } = useTranslation();
-  const query = useRecord('Document', route.params.documentId, { withEncryptedFields: true });
+  const query = useRecord('Document', route.params.documentId, {
+    withEncryptedFields: true,
+    isMirrored: true,
+  });
   const { record: document } = query;
   if (!document) return <QueryPage query={query} />;
   return (

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCertificates, usePaperDraft } from './use-exams';
+import { useFormatPrice } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/Badge';
 import { SegmentedField } from '../../components/fields/SegmentedField';
@@ -17,7 +18,7 @@ import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
 import { combineQueries, selectRecord } from '../../data/query-state';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
-import { useEntitlements, useFormatPrice, usePapers } from '../purchases';
+import { useEntitlements, usePapers } from '../purchases';
 
 const TABS = ['guide', 'topics'];
 

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePaperDraft } from './use-exams';
+import { useFormatPrice } from '../../components/AmountText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Layout';
 import { useIsOnline } from '../../data/connection';
 import { useOpenRoute } from '../../navigation/routes';
-import { NoStoreNotice, PurchaseNotice, useFormatPrice, usePurchase } from '../purchases';
+import { NoStoreNotice, PurchaseNotice, usePurchase } from '../purchases';
 
 export function LockedPaperFooter({ paper }) {
   const { t } = useTranslation();
@@ -29,14 +30,14 @@ export function LockedPaperFooter({ paper }) {
           variant="tonal"
           isDisabled={isDisabled}
           isLoading={purchase.isRestoring}
-          onPress={purchase.restore}
+          onPress={purchase.restorePurchases}
         />
         <Button
           label={t('exams.paper.unlock', { price: formatPrice(paper.priceFen) })}
           isFlexible
           isDisabled={isDisabled}
           isLoading={purchase.isBuying}
-          onPress={() => purchase.buy({ paperId: paper.id })}
+          onPress={() => purchase.buyItem({ paperId: paper.id })}
         />
       </Row>
     </>

@@ -18,7 +18,7 @@ import { useCallableQuery } from '../../data/use-callable';
 import { useRecord } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
 
-function ScoreCard({ attempt }) {
+function AttemptScoreCard({ attempt }) {
   const { t } = useTranslation();
   const { formatTimestamp, localizeText } = useFormat();
   const { score, title, correctCount, questionCount, createdAt } = attempt;
@@ -89,7 +89,7 @@ function AttemptReview({ attempt, certificate }) {
         message: t('exams.result.perfectMessage'),
       }}
     >
-      <ScoreCard attempt={attempt} />
+      <AttemptScoreCard attempt={attempt} />
       <TopicScores attempt={attempt} certificate={certificate} />
       <SegmentedField
         label={t('exams.review.explanation')}
@@ -108,7 +108,7 @@ function AttemptReview({ attempt, certificate }) {
 }
 
 export function ResultScreen({ route }) {
-  const attemptQuery = useRecord('Attempt', route.params.attemptId);
+  const attemptQuery = useRecord('Attempt', route.params.attemptId, { isMirrored: true });
   const certificates = useCertificates();
   const attempt = attemptQuery.record;
   const certificate = certificates.records.find(({ id }) => id === attempt?.cert);

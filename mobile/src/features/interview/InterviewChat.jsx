@@ -100,9 +100,9 @@ export function InterviewChat({ session, action, onRestart, onReply }) {
   const text = draft?.questionIndex === questionIndex ? draft.text : storedAnswer;
   const { discardSheet } = useDiscardGuard(text.trim() !== storedAnswer);
 
-  const continueInterview = () => interview.start({ action: 'continue', sessionId });
+  const continueInterview = () => interview.startRequest({ action: 'continue', sessionId });
   const sendAnswer = () =>
-    interview.start({ action: 'answer', sessionId, questionIndex, answer: text.trim() });
+    interview.startRequest({ action: 'answer', sessionId, questionIndex, answer: text.trim() });
 
   const footer = (
     <>

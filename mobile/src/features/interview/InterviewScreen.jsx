@@ -9,7 +9,10 @@ import { useRecord } from '../../data/use-records';
 
 export function InterviewScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const query = useRecord('InterviewSession', params.sessionId, { withEncryptedFields: true });
+  const query = useRecord('InterviewSession', params.sessionId, {
+    withEncryptedFields: true,
+    isMirrored: true,
+  });
   // A call's reply arrives before its snapshot is decrypted, so the newer of the two is shown.
   const [repliedSession, setRepliedSession] = useState(null);
   if (!query.record) return <QueryPage query={query} />;

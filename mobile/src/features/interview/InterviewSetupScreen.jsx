@@ -37,7 +37,7 @@ export function InterviewSetupScreen({ navigation, route }) {
   const openSession = ({ result }) =>
     leaveScreen(() => navigation.replace('Interview', { sessionId: result.id }));
   const startInterview = form.submitWith((values) =>
-    interview.start({ action: 'start', ...values }, { onSuccess: openSession }),
+    interview.startRequest({ action: 'start', ...values }, { onSuccess: openSession }),
   );
 
   return (

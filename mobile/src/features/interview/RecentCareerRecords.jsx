@@ -1,7 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 
-import { InterviewRow, useInterviewSessions } from './InterviewsScreen';
+import { InterviewRow } from './InterviewRow';
+import { useInterviewSessions } from './use-interview-sessions';
 import { EmptyView, QueryView } from '../../components/QueryView';
 import { RowGroup, SectionHeading } from '../../components/SurfaceCard';
 import { ResumeRow, useResumes } from '../resume';

@@ -37,11 +37,12 @@ export function LegalAssistantScreen({ navigation, route }) {
   const canAsk = isOnline && !ask.isPending;
   const isTooLong = draft.length > LIMITS.messageLength;
 
-  const askQuestion = (question) => ask.start({ threadId, questionId: randomUUID(), question });
+  const askQuestion = (question) =>
+    ask.startRequest({ threadId, questionId: randomUUID(), question });
 
   function retryQuestion(questionId) {
     const { text } = list.records.find(({ id }) => id === questionId);
-    ask.start({ threadId, questionId, question: text, isRetry: true });
+    ask.startRequest({ threadId, questionId, question: text, isRetry: true });
   }
 
   function renderMessage(message) {

@@ -1,5 +1,4 @@
 import { formatCitation, getCitationId } from '@xincheng/domain';
-import { setStringAsync } from 'expo-clipboard';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +11,8 @@ import { ChatBubble } from '../../components/chat/ChatBubble';
 import { IconTile } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup } from '../../components/SurfaceCard';
+import { useCopyText } from '../../components/use-copy-text';
 import { useFormat } from '../../i18n/use-format';
 import { AiLabel, AiProgress, AiStatusNotice } from '../ai';
 
@@ -59,13 +58,9 @@ function FailedReply({ reply, onRetry }) {
 
 function AnswerBubble({ reply }) {
   const { t } = useTranslation();
-  const { showSuccess, showError } = useSnackbar();
-
-  function copyAnswer() {
-    const text = `${reply.text}\n\n${t('ai.label')} · ${t('legal.notice.message')}`;
-    setStringAsync(text).then(() => showSuccess(t('common.copied')), showError);
-  }
-
+  const copyText = useCopyText();
+  const copyAnswer = () =>
+    copyText(`${reply.text}\n\n${t('ai.label')} · ${t('legal.notice.message')}`);
   return (
     <ChatBubble avatar={AVATAR} text={reply.text}>
       {reply.citations.length > 0 && <CitationList citations={reply.citations} />}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatAmount, useFormatPrice } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
@@ -23,6 +23,7 @@ const WRAPPED_LINE_PATTERN = /\n(?![a-z])/gi;
 function useFlagFigures({ code, details }) {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   if (Object.keys(details).length === 0) return null;
   if (code === 'probation_pay_low') return t('offers.figures.percent', details);
   if (code === 'probation_too_long') {
@@ -32,7 +33,7 @@ function useFlagFigures({ code, details }) {
   }
   return t('offers.figures.wage', {
     wage: formatAmount(details.wageFen, { decimals: 'auto' }),
-    minimum: formatAmount(details.minimumFen, { decimals: 'auto', isMaskable: false }),
+    minimum: formatPrice(details.minimumFen),
   });
 }
 

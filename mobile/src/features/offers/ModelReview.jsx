@@ -12,7 +12,7 @@ export function ModelReview({ check, isNew }) {
   const { hasConsent } = useAiConsent();
   const review = useAiMutation('aiOffer');
   const shouldStartRef = useRef(isNew && hasConsent && check.reviewStatus === null);
-  const startReview = () => review.start({ checkId: check.id });
+  const startReview = () => review.startRequest({ checkId: check.id });
 
   useEffect(() => {
     if (!shouldStartRef.current) return;

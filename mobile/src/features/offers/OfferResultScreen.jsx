@@ -1,5 +1,4 @@
 import { isMissingTermCode, RISK_LEVELS, scorePartnerAnswers } from '@xincheng/domain';
-import { setStringAsync } from 'expo-clipboard';
 import Building from 'lucide-react-native/icons/building';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Copy from 'lucide-react-native/icons/copy';
@@ -20,8 +19,8 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryView } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
-import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
+import { useCopyText } from '../../components/use-copy-text';
 import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
@@ -103,11 +102,11 @@ function MissingTerms({ flags }) {
 function ResultActions({ check, problems }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const snackbar = useSnackbar();
+  const copyText = useCopyText();
   const [isTextOpen, setIsTextOpen] = useState(false);
   const { level } = scorePartnerAnswers(check.partnerAnswers);
 
-  async function copyRequests() {
+  function copyRequests() {
     const lines = problems.map(({ code, quote, explanation }, index) =>
       t('offers.result.requestLine', {
         number: index + 1,
@@ -115,8 +114,7 @@ function ResultActions({ check, problems }) {
         advice: explanation || t(`offers.flags.${code}.advice`),
       }),
     );
-    await setStringAsync(lines.join('\n\n'));
-    snackbar.showSuccess(t('common.copied'));
+    copyText(lines.join('\n\n'));
   }
 
   return (

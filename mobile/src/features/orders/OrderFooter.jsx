@@ -35,7 +35,7 @@ export function OrderFooter({ order, participantRole }) {
             isFlexible
             isDisabled={!purchase.hasStore}
             isLoading={purchase.isBuying}
-            onPress={() => purchase.buy({ orderId: order.id })}
+            onPress={() => purchase.buyItem({ orderId: order.id })}
           />
         )}
         {action && !isPaidInStore && (

@@ -61,7 +61,7 @@ function MaterialFields({ materials, orderForm: { form, getFiles, setFiles } }) 
   );
 }
 
-function OrderFooter({ service, orderForm: { creation, submitOrder } }) {
+function OrderFormFooter({ service, orderForm: { creation, submitOrder } }) {
   const { t } = useTranslation();
   const formatPrice = usePriceText();
   return (
@@ -95,9 +95,9 @@ function OrderForm({ service, company, params }) {
   const [audience, setAudience] = useState(params.audience ?? 'company');
   const canChooseAudience = service.audiences.length > 1 && Boolean(profile.companyId);
   const chosenCompanyId = canChooseAudience && audience === 'company' ? profile.companyId : null;
-  const orderForm = useOrderForm({ ...params, service, companyId: company?.id ?? chosenCompanyId });
+  const orderForm = useOrderForm({ service, companyId: company?.id ?? chosenCompanyId });
   return (
-    <Page footer={<OrderFooter service={service} orderForm={orderForm} />}>
+    <Page footer={<OrderFormFooter service={service} orderForm={orderForm} />}>
       <RowGroup>
         <ListRow
           leading={<ServiceTile iconName={service.icon} />}
@@ -130,7 +130,7 @@ function OrderForm({ service, company, params }) {
   );
 }
 
-/** Its params are `serviceId`, and optionally `audience`, `note` and `answers` to start with. */
+/** Its params are `serviceId`, and optionally the `audience` to start with. */
 export function OrderFormScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { role } = useProfile();

@@ -10,7 +10,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useOutbox } from '../advisers';
 
 /** The state of the order form. A placed order opens its chat, where the picked files are sent. */
-export function useOrderForm({ service, companyId, note = '', answers }) {
+export function useOrderForm({ service, companyId }) {
   const navigation = useNavigation();
   const { localizeText } = useFormat();
   // One id for every attempt, so that a retry after a lost answer places no second order.
@@ -20,10 +20,7 @@ export function useOrderForm({ service, companyId, note = '', answers }) {
   const emptyAnswers = Object.fromEntries(
     service.materials.filter(({ kind }) => kind === 'text').map(({ id }) => [id, '']),
   );
-  const form = useSchemaForm(createOrderFormSchema(service), {
-    answers: { ...emptyAnswers, ...answers },
-    note,
-  });
+  const form = useSchemaForm(createOrderFormSchema(service), { answers: emptyAnswers, note: '' });
   const hasFiles = Object.values(filesByMaterialId).some((files) => files.length > 0);
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty || hasFiles);
 

@@ -1,7 +1,7 @@
 import { AppError } from '@xincheng/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { useRecords } from '../../data/use-records';
 
 const CATALOGUE_QUERY = { collection: 'Service', orderBy: ['sortIndex', 'asc'], pageSize: 200 };
@@ -24,10 +24,10 @@ export function useCatalogueService(serviceId) {
 /** Returns `formatPrice(priceFen)`, where null is a price that is yet to be quoted. */
 export function usePriceText() {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   return (priceFen) => {
     if (priceFen === null) return t('orders.price.quote');
     if (priceFen === 0) return t('orders.price.free');
-    return formatAmount(priceFen, { decimals: 'auto', isMaskable: false });
+    return formatPrice(priceFen);
   };
 }

@@ -1,5 +1,4 @@
 import { PARTNER_HIGH_RISK_LOST_POINTS, scorePartnerAnswers } from '@xincheng/domain';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
@@ -17,19 +16,14 @@ import { Page } from '../../components/Page';
 import { QueryView } from '../../components/QueryView';
 import { useSnackbar } from '../../components/Snackbar';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { useCopyText } from '../../components/use-copy-text';
 import { useEditMutation } from '../../data/use-edits';
 import { useRecord } from '../../data/use-records';
 
-function ScoreCard({ check }) {
+function PartnerScoreCard({ check }) {
   const { t } = useTranslation();
-  const snackbar = useSnackbar();
+  const copyText = useCopyText();
   const { score, level, lines } = scorePartnerAnswers(check.answers);
-
-  async function copyCode() {
-    await setStringAsync(check.creditCode);
-    snackbar.showSuccess(t('common.copied'));
-  }
-
   return (
     <SurfaceCard>
       <Column gap="sm" align="center">
@@ -50,7 +44,7 @@ function ScoreCard({ check }) {
           icon={Copy}
           label={check.creditCode}
           accessibilityHint={t('partners.code.copy')}
-          onPress={copyCode}
+          onPress={() => copyText(check.creditCode)}
         />
       </Column>
     </SurfaceCard>
@@ -82,7 +76,7 @@ export function PartnerCheckScreen({ route }) {
         {() =>
           check && (
             <>
-              <ScoreCard check={check} />
+              <PartnerScoreCard check={check} />
               <PartnerChecklist
                 answers={check.answers}
                 onChange={(answers) =>

@@ -2,7 +2,7 @@ import { PARTNER_VERIFICATION_SERVICE_ID, scorePartnerAnswers } from '@xincheng/
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { useCallableMutation } from '../../data/use-callable';
@@ -15,7 +15,7 @@ import { useOpenRoute } from '../../navigation/routes';
 export function VerificationButton({ check }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const { record: service, error: serviceError } = useRecord(
     'Service',
     PARTNER_VERIFICATION_SERVICE_ID,
@@ -55,7 +55,7 @@ export function VerificationButton({ check }) {
     });
   }
 
-  const price = service && formatAmount(service.priceFen, { decimals: 'auto', isMaskable: false });
+  const price = service && formatPrice(service.priceFen);
   return (
     <>
       <ErrorNotice error={order.error ?? serviceError} />

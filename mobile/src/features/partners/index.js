@@ -9,13 +9,13 @@ import { PartnerListScreen } from './PartnerListScreen';
 export { PartnerChecklist } from './PartnerChecklist';
 export { RISK_STYLES, RiskBadge } from './RiskBadge';
 
-const TITLE = { titleKey: 'partners.title', roles: ['admin'] };
+const ADMIN_ROUTE = { titleKey: 'partners.title', roles: ['admin'] };
 
 export const partnersFeature = {
   translations: { zh, en },
   routes: [
     {
-      ...TITLE,
+      ...ADMIN_ROUTE,
       name: 'PartnerChecks',
       component: PartnerListScreen,
       descriptionKey: 'partners.description',
@@ -24,7 +24,7 @@ export const partnersFeature = {
       icon: ShieldCheck,
       hue: 'teal',
     },
-    { ...TITLE, name: 'NewPartnerCheck', component: NewPartnerScreen },
-    { ...TITLE, name: 'PartnerCheck', component: PartnerCheckScreen },
+    { ...ADMIN_ROUTE, name: 'NewPartnerCheck', component: NewPartnerScreen },
+    { ...ADMIN_ROUTE, name: 'PartnerCheck', component: PartnerCheckScreen },
   ],
 };

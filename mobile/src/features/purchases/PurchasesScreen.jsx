@@ -4,9 +4,9 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
 import { NoStoreNotice, PurchaseNotice } from './PurchaseNotice';
-import { useEntitlements, useFormatPrice, usePapers } from './use-papers';
+import { useEntitlements, usePapers } from './use-papers';
 import { usePurchase } from './use-purchase';
-import { AmountText } from '../../components/AmountText';
+import { AmountText, useFormatPrice } from '../../components/AmountText';
 import { StatusBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
@@ -33,7 +33,7 @@ function PaidPaperRow({ paper, isOwned, purchase, isDisabled }) {
       variant="tonal"
       isDisabled={isDisabled}
       isLoading={purchase.isBuying && purchase.item.paperId === paper.id}
-      onPress={() => purchase.buy({ paperId: paper.id })}
+      onPress={() => purchase.buyItem({ paperId: paper.id })}
     />
   );
   return (
@@ -91,7 +91,11 @@ function PurchaseRow({ record }) {
       subtitle={`${formatTimestamp(createdAt)} · ${t(`purchases.stores.${store}`)}`}
       trailing={
         <Column gap="xxs" align="flex-end">
-          <AmountText amountFen={priceFen} tone={revokedAt ? 'tertiary' : 'text'} />
+          <AmountText
+            amountFen={priceFen}
+            isMaskable={false}
+            tone={revokedAt ? 'tertiary' : 'text'}
+          />
           {Boolean(revokedAt) && <StatusBadge hue="neutral" label={t('purchases.refunded')} />}
         </Column>
       }
@@ -122,7 +126,7 @@ export function PurchasesScreen() {
         variant="tonal"
         isDisabled={isDisabled}
         isLoading={purchase.isRestoring}
-        onPress={purchase.restore}
+        onPress={purchase.restorePurchases}
       />
     </>
   );

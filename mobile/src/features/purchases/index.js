@@ -6,7 +6,7 @@ import { PurchaseCompletionTask } from './PurchaseCompletionTask';
 import { PurchasesScreen } from './PurchasesScreen';
 
 export { NoStoreNotice, PurchaseNotice } from './PurchaseNotice';
-export { useEntitlements, useFormatPrice, usePapers } from './use-papers';
+export { useEntitlements, usePapers } from './use-papers';
 export { usePurchase } from './use-purchase';
 
 export const purchasesFeature = {

@@ -1,4 +1,3 @@
-import { useFormatAmount } from '../../components/AmountText';
 import { useSession } from '../../data/SessionProvider';
 import { useRecords } from '../../data/use-records';
 
@@ -17,10 +16,4 @@ export function useEntitlements() {
   const canOpenPaper = (paper) =>
     !paper.paid || list.records.some((entitlement) => entitlement.paperId === paper.id);
   return { ...list, canOpenPaper };
-}
-
-/** Returns `formatPrice(priceFen)`. A price shows even while amounts are masked. */
-export function useFormatPrice() {
-  const formatAmount = useFormatAmount();
-  return (priceFen) => formatAmount(priceFen, { decimals: 'auto', isMaskable: false });
 }

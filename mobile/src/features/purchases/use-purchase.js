@@ -25,8 +25,8 @@ export function useHasStore() {
 }
 
 /**
- * Returns `{ hasStore, buy, restore, isBuying, isRestoring, item, status, error }`. `buy` takes the
- * item `{ paperId }` or `{ orderId }`. `status` and `error` describe the last action, and
+ * Returns `{ hasStore, buyItem, restorePurchases, isBuying, isRestoring, item, status, error }`.
+ * `buyItem` takes `{ paperId }` or `{ orderId }`. `status` and `error` describe the last action, and
  * PurchaseNotice shows them. What was bought arrives through the item's own live record.
  */
 export function usePurchase() {
@@ -38,8 +38,8 @@ export function usePurchase() {
   const item = variables?.item;
   return {
     hasStore,
-    buy: (itemToBuy) => mutate({ item: itemToBuy }),
-    restore: () => mutate({}),
+    buyItem: (itemToBuy) => mutate({ item: itemToBuy }),
+    restorePurchases: () => mutate({}),
     isBuying: isPending && Boolean(item),
     isRestoring: isPending && !item,
     item,

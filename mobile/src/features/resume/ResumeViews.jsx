@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -21,8 +20,8 @@ import { Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { ErrorNotice, Footnote, Notice } from '../../components/Notice';
 import { EmptyView } from '../../components/QueryView';
-import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup, SurfaceCard } from '../../components/SurfaceCard';
+import { useCopyText } from '../../components/use-copy-text';
 import { AiLabel, AiProgress, AiStatusNotice, DocumentTextField } from '../ai';
 
 // Each view takes the result of `useResumeDraft`.
@@ -77,12 +76,9 @@ export function SourceView({ draft: { values, scores } }) {
 
 function RewriteCard({ draft: { values, setView, rewriting, rewriteResume } }) {
   const { t } = useTranslation();
-  const { showSuccess, showError } = useSnackbar();
+  const copyText = useCopyText();
   const [isConfirming, setIsConfirming] = useState(false);
   const isDisabled = rewriting.isPending;
-
-  const copyMarkdown = () =>
-    setStringAsync(values.rewritten).then(() => showSuccess(t('common.copied')), showError);
 
   function confirmRewrite() {
     setIsConfirming(false);
@@ -92,7 +88,7 @@ function RewriteCard({ draft: { values, setView, rewriting, rewriteResume } }) {
   return (
     <SurfaceCard title={t('resume.rewrite.heading')} accessory={<AiLabel />}>
       <Row gap="sm" isWrapping>
-        <Chip label={t('common.copy')} icon={Copy} onPress={copyMarkdown} />
+        <Chip label={t('common.copy')} icon={Copy} onPress={() => copyText(values.rewritten)} />
         <Chip
           label={t('common.edit')}
           icon={Pencil}

@@ -6,9 +6,10 @@ import { ResumeScreen } from './ResumeScreen';
 import { ResumesScreen } from './ResumesScreen';
 
 export { KeywordBadges, KeywordCard } from './KeywordCard';
-export { ResumeRow, useResumes } from './ResumesScreen';
+export { ResumeRow } from './ResumeRow';
 export { ScoreCard, ScorePart } from './ScoreCard';
 export { ScorePartsCard } from './ScorePartsCard';
+export { useResumes } from './use-resumes';
 
 export const resumeFeature = {
   translations: { zh, en },

@@ -50,6 +50,8 @@ export function useResumeDraft(savedResume) {
     rewriting,
     isDirty: Object.entries(initialValues).some(([name, value]) => values[name] !== value),
     scoreResume: form.submitWith((input) => scoring.mutate({ ...input, action: 'score' })),
-    rewriteResume: form.submitWith((input) => rewriting.start({ ...input, action: 'rewrite' })),
+    rewriteResume: form.submitWith((input) =>
+      rewriting.startRequest({ ...input, action: 'rewrite' }),
+    ),
   };
 }

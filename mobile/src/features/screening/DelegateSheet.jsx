@@ -24,7 +24,13 @@ function ServiceTerms({ service: { priceFen, duration } }) {
       <DetailRow
         label={t('screening.delegation.price')}
         note={isQuoted && t('screening.delegation.quoteNote')}
-        value={isQuoted ? t('screening.delegation.quote') : <AmountText amountFen={priceFen} />}
+        value={
+          isQuoted ? (
+            t('screening.delegation.quote')
+          ) : (
+            <AmountText amountFen={priceFen} isMaskable={false} />
+          )
+        }
       />
       <DetailRow label={t('screening.delegation.duration')} value={localizeText(duration)} />
     </DetailPanel>

@@ -78,7 +78,7 @@ export function ResumeIntake({ job, candidates }) {
   const isDisabled =
     upload.isPending || review.isPending || job.candidateCount >= LIMITS.candidateCount;
 
-  const startReview = () => review.start({ action: 'review', jobId: job.id });
+  const startReview = () => review.startRequest({ action: 'review', jobId: job.id });
   const uploadFiles = () =>
     upload.mutate(null, { onSuccess: (addedCount) => addedCount > 0 && startReview() });
 

@@ -1,5 +1,4 @@
 import { relinkWalletSchema } from '@xincheng/domain';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +13,8 @@ import { InitialAvatar } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
-import { useSnackbar } from '../../components/Snackbar';
 import { RowGroup, SectionHeading, SurfaceCard } from '../../components/SurfaceCard';
+import { useCopyText } from '../../components/use-copy-text';
 import { joinCaption } from '../../i18n/join-caption';
 import { useFormat } from '../../i18n/use-format';
 
@@ -51,13 +50,7 @@ function EmployeeRow({ employee: { employeeId, name, department, employeeNumber 
 function InviteCard({ invite: { name, code, expiresAt } }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormat();
-  const { showSuccess } = useSnackbar();
-
-  async function copyCode() {
-    await setStringAsync(code);
-    showSuccess(t('common.copied'));
-  }
-
+  const copyText = useCopyText();
   return (
     <SurfaceCard title={t('staff.relink.inviteTitle', { name })}>
       <AppText variant="largeTitle" tone="accent" align="center" selectable>
@@ -66,7 +59,7 @@ function InviteCard({ invite: { name, code, expiresAt } }) {
       <AppText variant="caption" tone="tertiary" align="center">
         {t('staff.relink.inviteHint', { time: formatTimestamp(expiresAt) })}
       </AppText>
-      <Button label={t('common.copy')} variant="tonal" onPress={copyCode} />
+      <Button label={t('common.copy')} variant="tonal" onPress={() => copyText(code)} />
     </SurfaceCard>
   );
 }

@@ -60,7 +60,7 @@ export function CaseSummaryCard({ orderId }) {
         icon={Sparkles}
         label={t(draft ? 'subsidies.case.redraft' : 'subsidies.case.draft')}
         isLoading={summary.isPending}
-        onPress={() => summary.start({ orderId })}
+        onPress={() => summary.startRequest({ orderId })}
       />
       {summary.consentSheet}
     </SurfaceCard>

@@ -5,7 +5,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { FieldRow } from '../../components/fields/FieldFrame';
 import { MoneyField, NumberField } from '../../components/fields/NumberField';
@@ -116,14 +116,14 @@ function PremiumFields({ answers, onChange }) {
 /** The eligibility check. `evaluation` is the result of `evaluateSubsidy` for `answers`. */
 export function EligibilityCard({ subsidy, evaluation, answers, onChange }) {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const { verdict, conditions, ceilingFen } = evaluation;
   const count = conditions.filter(({ isMet }) => isMet === null).length;
   const ceiling =
     verdict === 'may_qualify' &&
     ceilingFen !== null &&
     t('subsidies.upTo', {
-      amount: formatAmount(ceilingFen, { decimals: 'auto', isMaskable: false }),
+      amount: formatPrice(ceilingFen),
     });
   return (
     <SurfaceCard title={t('subsidies.eligibility.title')}>

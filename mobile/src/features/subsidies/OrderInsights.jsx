@@ -2,7 +2,7 @@ import { getCityPolicy, matchOrderPolicies } from '@xincheng/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { TextButton } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { DetailPanel, DetailRow } from '../../components/ListRow';
@@ -21,22 +21,20 @@ const SHOWN_SUBSIDY_COUNT = 3;
 function CityFigures({ cityCode }) {
   const { t } = useTranslation();
   const { formatCity, formatMonth } = useFormat();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const { minimumWage, insurances, validFrom } = getCityPolicy(usePolicy(), cityCode, getToday());
-  const formatFigure = (amountFen) =>
-    formatAmount(amountFen, { decimals: 'auto', isMaskable: false });
   const { floorFen, capFen } = insurances.pension;
   return (
     <DetailPanel>
       <DetailRow
         label={t('subsidies.order.minimumWage', { city: formatCity(cityCode) })}
         note={t('subsidies.order.asOf', { month: formatMonth(minimumWage.period) })}
-        value={formatFigure(minimumWage.monthlyFen)}
+        value={formatPrice(minimumWage.monthlyFen)}
       />
       <DetailRow
         label={t('subsidies.order.pensionBase')}
         note={t('subsidies.order.asOf', { month: formatMonth(validFrom) })}
-        value={`${formatFigure(floorFen)}–${formatFigure(capFen)}`}
+        value={`${formatPrice(floorFen)}–${formatPrice(capFen)}`}
       />
     </DetailPanel>
   );

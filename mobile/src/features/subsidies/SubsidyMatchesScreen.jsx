@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SegmentedField } from '../../components/fields/SegmentedField';
@@ -115,7 +115,7 @@ function MatchActions({ match }) {
 function MatchCard({ match }) {
   const { t } = useTranslation();
   const { localizeText } = useFormat();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const openRoute = useOpenRoute();
   const { subsidyId, amountLabel, amountMaxFen } = match;
   return (
@@ -132,7 +132,7 @@ function MatchCard({ match }) {
           {amountMaxFen !== null && (
             <AppText variant="heading" tone="accent">
               {t('subsidies.upTo', {
-                amount: formatAmount(amountMaxFen, { decimals: 'auto', isMaskable: false }),
+                amount: formatPrice(amountMaxFen),
               })}
             </AppText>
           )}
