@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,15 @@ import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import { AttachmentRow, isImageName } from './AttachmentRow';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../components/Snackbar';
 import { Touchable } from '../../components/Touchable';
 import { useCallFunction } from '../../data/use-callable';
 import { useServices } from '../../services/context';
 import { useTheme } from '../../theme';
+
+const DOWNLOAD_KEY = ['readAttachment'];
 
 /** The attachment of a stored message. An image opens in a sheet, any other file in the share sheet. */
 export function StoredAttachment({ message: { id: messageId, threadId, attachment } }) {
@@ -23,6 +26,7 @@ export function StoredAttachment({ message: { id: messageId, threadId, attachmen
   const callFunction = useCallFunction();
   const [image, setImage] = useState(null);
   const download = useMutation({
+    mutationKey: DOWNLOAD_KEY,
     async mutationFn() {
       const file = await callFunction('readAttachment', { threadId, messageId });
       if (isImageName(file.name)) setImage(file);
@@ -30,6 +34,14 @@ export function StoredAttachment({ message: { id: messageId, threadId, attachmen
     },
     onError: showError,
   });
+  // Each download ends in a sheet, and iOS refuses a second one, so only one runs at a time.
+  const isAnyDownloading = useIsMutating({ mutationKey: DOWNLOAD_KEY }) > 0;
+  const sharing = useMutation({ mutationFn: () => files.shareFile(image) });
+
+  function closeImage() {
+    setImage(null);
+    sharing.reset();
+  }
 
   const trailing = download.isPending ? (
     <ActivityIndicator color={colors.accent} />
@@ -40,7 +52,7 @@ export function StoredAttachment({ message: { id: messageId, threadId, attachmen
     <>
       <Touchable
         aria-label={t('advisers.attachment.open', { name: attachment.name })}
-        isDisabled={download.isPending}
+        isDisabled={isAnyDownloading}
         onPress={() => download.mutate()}
       >
         <AttachmentRow file={attachment} trailing={trailing} />
@@ -49,9 +61,12 @@ export function StoredAttachment({ message: { id: messageId, threadId, attachmen
         isOpen={image !== null}
         title={attachment.name}
         footer={
-          <Button label={t('advisers.attachment.share')} onPress={() => files.shareFile(image)} />
+          <>
+            <ErrorNotice error={sharing.error} />
+            <Button label={t('advisers.attachment.share')} onPress={() => sharing.mutate()} />
+          </>
         }
-        onClose={() => setImage(null)}
+        onClose={closeImage}
       >
         {image && (
           <Image

@@ -161,3 +161,28 @@ test('a thread of 5,000 messages opens with one page of reads', async () => {
   await screen.findByText('第 5000 条');
   expect([...readPaths].filter((path) => path.startsWith(collectionPath))).toHaveLength(30);
 });
+
+describe('two images in a thread', () => {
+  let services;
+
+  beforeEach(async () => {
+    const base64 = Buffer.from('image').toString('base64');
+    await sendMessage(adviser, threadId, { attachment: { name: 'a.png', base64 } });
+    await sendMessage(adviser, threadId, { attachment: { name: 'b.png', base64 } });
+    services = await openChat();
+    await screen.findByRole('button', { name: '打开 b.png' });
+  });
+
+  test('are not downloaded at the same time', async () => {
+    services.firebase.callFunction.mockImplementation(() => new Promise(() => {}));
+    await press('打开 a.png');
+    await waitFor(() => expect(screen.getByRole('button', { name: '打开 b.png' })).toBeDisabled());
+  });
+
+  test('show a failure to share', async () => {
+    services.files.shareFile.mockRejectedValue(new AppError('offline', 'Cannot share'));
+    await press('打开 a.png');
+    await press('保存或分享');
+    expect(await screen.findByText('需要联网，请连接网络后重试。')).toBeOnTheScreen();
+  });
+});

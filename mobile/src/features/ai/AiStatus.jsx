@@ -28,8 +28,11 @@ export function AiProgress({ message }) {
   );
 }
 
-/** Explains the outcome of a model call. It renders nothing for an untrimmed `ok`, or no status. */
-export function AiStatusNotice({ status, isTrimmed, onRetry }) {
+/**
+ * Explains the outcome of a model call. It renders nothing for an untrimmed `ok`, or no status.
+ * `message` replaces the advice to edit or retry, for a screen that offers neither.
+ */
+export function AiStatusNotice({ status, isTrimmed, message, onRetry }) {
   const { t } = useTranslation();
   const canRetry = onRetry && status !== 'refused';
   const limit = LIMITS.aiInputLength;
@@ -39,7 +42,7 @@ export function AiStatusNotice({ status, isTrimmed, onRetry }) {
         <Notice
           hue={status === 'refused' || status === 'failed' ? 'danger' : 'warning'}
           title={t(`ai.statuses.${status}.title`)}
-          message={t(`ai.statuses.${status}.text`)}
+          message={message ?? t(`ai.statuses.${status}.text`)}
           action={canRetry ? { label: t('common.retry'), onPress: onRetry } : undefined}
         />
       )}

@@ -7,18 +7,24 @@ import { MeterBar } from '../../components/charts/Bars';
 import { ChoiceList } from '../../components/fields/ChoiceList';
 import { Column, Row } from '../../components/Layout';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { useAnnouncement } from '../../components/use-announcement';
 import { SPACING } from '../../theme';
 
 /** The current question of `draft`, a result of `useAnswerDraft`, below its progress. */
 export function QuestionStep({ draft, text, optionLabels, onChoose = draft.chooseOption }) {
   const { t } = useTranslation();
   const { answers, questionIndex, questionCount, answeredCount } = draft;
+  const position = t('exams.question.position', {
+    number: questionIndex + 1,
+    total: questionCount,
+  });
+  useAnnouncement(`${position}, ${text}`);
   return (
     <>
       <Column gap="sm" accessible>
         <Row justify="space-between">
           <AppText variant="label" tone="accent">
-            {t('exams.question.position', { number: questionIndex + 1, total: questionCount })}
+            {position}
           </AppText>
           <AppText variant="caption" tone="tertiary">
             {t('exams.question.answered', { count: answeredCount })}

@@ -18,6 +18,7 @@ import { IconTile } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { StepDots } from '../../components/StepDots';
+import { useAnnouncement } from '../../components/use-announcement';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { AiLabel, AiProgress, AiStatusNotice, useAiMutation } from '../ai';
 
@@ -92,6 +93,7 @@ export function InterviewChat({ session, action, onRestart, onReply }) {
   const { id: sessionId, qa } = session;
   const interview = useAiMutation('aiInterview', { onSuccess: ({ result }) => onReply(result) });
   const { isPending } = interview;
+  useAnnouncement(qa.at(-1)?.q);
 
   // The draft belongs to one question, and shows again if its answer did not reach the server.
   const [draft, setDraft] = useState(null);

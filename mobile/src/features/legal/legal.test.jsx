@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '@xincheng/domain';
+import { AccessibilityInfo } from 'react-native';
 
 import { grantAiConsent, setLlmBehavior } from '../../../../test/support/ai';
 import {
@@ -95,4 +96,14 @@ describe('history', () => {
     await press('删除');
     expect(await screen.findByText('还没有咨询记录')).toBeOnTheScreen();
   });
+});
+
+test('a screen reader hears the answer', async () => {
+  await openAssistant(await createConsentingUser());
+  await sendQuestion();
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/第十九条/),
+    ),
+  );
 });

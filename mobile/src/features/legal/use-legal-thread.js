@@ -1,6 +1,7 @@
 import { getLegalReplyId } from '@xincheng/domain';
 import { useEffect } from 'react';
 
+import { useAnnouncement } from '../../components/use-announcement';
 import { useSession } from '../../data/SessionProvider';
 import { useRecords } from '../../data/use-records';
 import { useAiMutation } from '../ai';
@@ -31,6 +32,7 @@ export function useLegalThread(threadId, mutationOptions) {
   });
   const ask = useAiMutation('aiLegal', mutationOptions);
   const { variables: request, data: response, reset: resetAsk } = ask;
+  useAnnouncement(response?.status === 'ok' && response.result.text);
 
   const isStored = list.records.some(
     ({ questionId, status }) =>

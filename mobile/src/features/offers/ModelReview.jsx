@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { AiProgress, AiStatusNotice, useAiConsent, useAiMutation } from '../ai';
 
 /** Runs the model's review of a check and shows its state. The rules' flags never wait for it. */
@@ -22,10 +22,18 @@ export function ModelReview({ check, isNew }) {
 
   if (review.isPending) return <AiProgress message={t('offers.review.progress')} />;
   const status = review.data?.status ?? check.reviewStatus;
+  const flags = review.data?.result?.flags ?? check.flags;
+  const hasNoFindings = status === 'ok' && !flags.some((flag) => flag.isFromModel);
   return (
     <>
       <ErrorNotice error={review.error} />
-      <AiStatusNotice status={status} isTrimmed={check.isTrimmed} onRetry={startReview} />
+      <AiStatusNotice
+        status={status}
+        isTrimmed={check.isTrimmed}
+        message={status === 'refused' ? t('offers.review.refused') : undefined}
+        onRetry={startReview}
+      />
+      {hasNoFindings && <Notice icon={Sparkles} message={t('offers.review.noFindings')} />}
       {status === null && (
         <Button
           variant="tonal"

@@ -43,6 +43,11 @@ test('keeps the rule flags when the model times out, and adds its finding on ret
   expect(await screen.findByText('AI 生成')).toBeOnTheScreen();
 });
 
+test('says when the model finds nothing', async () => {
+  await checkOffer(await grantAiConsent(await createApplicant()), LAWFUL_OFFER);
+  expect(await screen.findByText(/没有发现规则之外的问题/)).toBeOnTheScreen();
+});
+
 test('raises the risk for a finding in the employer checklist', async () => {
   await checkOffer(await createApplicant(), LAWFUL_OFFER);
   await screen.findByRole('heading', { name: '低风险' });

@@ -62,7 +62,10 @@ export function CatalogueScreen() {
         icon: ConciergeBell,
         title: t('orders.catalogue.emptyTitle'),
         message: t('orders.catalogue.emptyMessage'),
-        action: { label: t('orders.askAdviser'), onPress: () => openRoute('AdviserChat') },
+        action: role !== 'adviser' && {
+          label: t('orders.askAdviser'),
+          onPress: () => openRoute('AdviserChat'),
+        },
       }}
     >
       <SegmentedField

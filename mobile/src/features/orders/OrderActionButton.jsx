@@ -1,5 +1,6 @@
 import { createOrderActionSchema, sumBy } from '@xincheng/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TransferDetails } from './TransferDetails';
@@ -12,7 +13,7 @@ import { MoneyField } from '../../components/fields/NumberField';
 import { TextField } from '../../components/fields/TextField';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { useCallableMutation } from '../../data/use-callable';
+import { useCallableMutation, useCallableQuery } from '../../data/use-callable';
 
 const DESTRUCTIVE_ACTIONS = ['cancel', 'reject_transfer'];
 
@@ -24,8 +25,9 @@ function AmountHeading({ amountFen }) {
   );
 }
 
-function ActionFields({ order, action, form }) {
+function ActionFields({ order, action, form, account }) {
   const { t } = useTranslation();
+  const shownPriceFen = useWatch({ control: form.control, name: 'priceFen' });
   const formatPrice = usePriceText();
   const noteField = (
     <BoundField form={form} name="note" as={TextField} label={t('orders.actionNote')} />
@@ -45,9 +47,9 @@ function ActionFields({ order, action, form }) {
         </>
       );
     case 'accept_quote':
-      return <AmountHeading amountFen={form.getValues('priceFen')} />;
+      return <AmountHeading amountFen={shownPriceFen} />;
     case 'report_transfer':
-      return <TransferDetails order={order} />;
+      return <TransferDetails order={order} account={account} />;
     case 'confirm_transfer':
       return <AmountHeading amountFen={order.priceFen} />;
     case 'confirm_refund': {
@@ -79,13 +81,22 @@ export function OrderActionButton({ order, action, isMain = false }) {
   const [isOpen, setIsOpen] = useState(false);
   const form = useSchemaForm(createOrderActionSchema(action), { priceFen: null, note: '' });
   const update = useCallableMutation('updateOrder', { onSuccess: () => setIsOpen(false) });
+  const isTransfer = action === 'report_transfer';
+  const account = useCallableQuery('getTransferAccount', {}, { enabled: isTransfer && isOpen });
   const hue = DESTRUCTIVE_ACTIONS.includes(action) ? 'danger' : 'accent';
   const isRequote = action === 'quote' && order.status === 'quoted';
   const label = isRequote ? t('orders.quote.revise') : t(`orders.actions.${action}.label`);
 
+  // After a refused price the sheet shows the new quote, which may arrive later than the error.
+  const hasPriceChanged = update.error?.code === 'order_price_changed';
+  const { setValue } = form;
+  useEffect(() => {
+    if (hasPriceChanged) setValue('priceFen', order.priceFen);
+  }, [hasPriceChanged, order.priceFen, setValue]);
+
   function openSheet() {
     // The client accepts the price of this moment. The server refuses it if the quote then changes.
-    if (order.priceFen !== null) form.setValue('priceFen', order.priceFen);
+    if (order.priceFen !== null) setValue('priceFen', order.priceFen);
     update.reset();
     setIsOpen(true);
   }
@@ -107,13 +118,14 @@ export function OrderActionButton({ order, action, isMain = false }) {
         confirmLabel={t(`orders.actions.${action}.confirm`)}
         cancelLabel={t('orders.notNow')}
         isLoading={update.isPending}
+        isConfirmDisabled={isTransfer && !account.data}
         error={update.error}
         onConfirm={form.submitWith((values) =>
           update.mutate({ ...values, orderId: order.id, action }),
         )}
         onClose={() => setIsOpen(false)}
       >
-        <ActionFields order={order} action={action} form={form} />
+        <ActionFields order={order} action={action} form={form} account={account} />
       </ConfirmSheet>
     </>
   );

@@ -93,11 +93,13 @@ export function ServiceScreen({ route }) {
   const canOrder = service && (role !== 'adviser' || service.audiences.includes('individual'));
   const footer = canOrder && (
     <Row align="stretch">
-      <Button
-        label={t('orders.askAdviser')}
-        variant="tonal"
-        onPress={() => openRoute('AdviserChat')}
-      />
+      {role !== 'adviser' && (
+        <Button
+          label={t('orders.askAdviser')}
+          variant="tonal"
+          onPress={() => openRoute('AdviserChat')}
+        />
+      )}
       <Button
         label={t('orders.service.order')}
         isFlexible

@@ -11,7 +11,6 @@ import { IconButton } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { DetailPanel } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { useCallableQuery } from '../../data/use-callable';
 import { SPACING } from '../../theme';
 
 function CopyRow({ label, value, isCopied, onCopy }) {
@@ -36,10 +35,9 @@ function CopyRow({ label, value, isCopied, onCopy }) {
   );
 }
 
-/** What the client enters in their bank's app to pay `order`, each line ready to copy. */
-export function TransferDetails({ order }) {
+/** What the client enters in their bank's app to pay `order`. `account` is the payee's query. */
+export function TransferDetails({ order, account }) {
   const { t } = useTranslation();
-  const account = useCallableQuery('getTransferAccount', {});
   const [copiedName, setCopiedName] = useState(null);
   const valuesByName = {
     amount: formatYuan(order.priceFen, { isGrouped: false }),

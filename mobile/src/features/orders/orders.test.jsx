@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppError } from '@xincheng/domain';
 
 import { createTestBilling } from '../../../../test/fakes/billing';
 import { assignAdviser, placeOrder } from '../../../../test/support/advisers';
@@ -125,13 +126,42 @@ test('cancelling a paid order shows its refund', async () => {
   expect(await screen.findByText('¥198 待退回')).toBeOnTheScreen();
 });
 
-test('a quote that changes while the client is accepting it is refused', async () => {
-  const { orderId } = await openOrder('household-registration');
-  const sendQuote = (priceFen) =>
-    adviser.call('updateOrder', { orderId, action: 'quote', priceFen, note: '全包' });
-  await sendQuote(1000_00);
-  await press('接受报价');
-  await sendQuote(2000_00);
-  await press('确认接受');
-  expect(await screen.findByText(/^价格刚刚有变动/)).toBeOnTheScreen();
+describe('a quote that changes while the client is accepting it', () => {
+  beforeEach(async () => {
+    const { orderId } = await openOrder('household-registration');
+    const sendQuote = (priceFen) =>
+      adviser.call('updateOrder', { orderId, action: 'quote', priceFen, note: '全包' });
+    await sendQuote(1000_00);
+    await press('接受报价');
+    await sendQuote(2000_00);
+    await press('确认接受');
+  });
+
+  test('is refused', async () => {
+    expect(await screen.findByText(/^价格刚刚有变动/)).toBeOnTheScreen();
+  });
+
+  test('can then be accepted at its new price', async () => {
+    await screen.findByText(/^价格刚刚有变动/);
+    await press('确认接受');
+    await waitForSheetToClose();
+    expect(await readOrders()).toMatchObject([{ priceFen: 2000_00, isPriceAccepted: true }]);
+  });
+});
+
+test('a transfer cannot be reported without the account details', async () => {
+  const billing = { ...createTestBilling(), isAvailable: async () => false };
+  const { services } = await openOrder('legal-consultation', { overrides: () => ({ billing }) });
+  await screen.findByRole('button', { name: '转账付款' });
+  services.firebase.callFunction.mockRejectedValueOnce(new AppError('forbidden', 'Refused'));
+  await press('转账付款');
+  await screen.findByRole('button', { name: '重试' });
+  expect(screen.getByRole('button', { name: '我已转账' })).toBeDisabled();
+});
+
+test('an adviser is not offered an adviser', async () => {
+  await launchApp({ user: adviser });
+  await openRoute('Service', { serviceId: 'legal-consultation' });
+  await screen.findByRole('button', { name: '立即办理' });
+  expect(screen.queryByRole('button', { name: '问顾问' })).toBeNull();
 });

@@ -56,9 +56,11 @@ export function VerificationButton({ check }) {
   }
 
   const price = service && formatPrice(service.priceFen);
+  // The page's banner already says that the device is offline.
+  const readError = serviceError?.code === 'offline' ? null : serviceError;
   return (
     <>
-      <ErrorNotice error={order.error ?? serviceError} />
+      <ErrorNotice error={order.error ?? readError} />
       <Button
         icon={UserSearch}
         label={joinCaption(t('partners.verify.order'), price)}

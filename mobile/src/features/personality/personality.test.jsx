@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createUser, launchApp, openRoute, press, setOnline } from '../../../../test/support/app';
 import { readDocuments } from '../../../../test/support/emulator-data';
@@ -50,4 +51,13 @@ test('a deleted result leaves the list', async () => {
   await screen.findByText('删除这次结果？');
   await press('删除');
   expect(await screen.findByText('还没有测试结果')).toBeOnTheScreen();
+});
+
+test('a screen reader hears the next question', async () => {
+  await press(GLUE_ANSWERS[0], 'radio');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^第 2/),
+    ),
+  );
 });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditView, InputView, RewriteView, SourceView } from './ResumeViews';
@@ -7,7 +8,7 @@ import { Button } from '../../components/Button';
 import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { Row } from '../../components/Layout';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryPage } from '../../components/QueryPage';
 import { useSnackbar } from '../../components/Snackbar';
@@ -43,7 +44,7 @@ function useSaveResume({ draft: { form, scores }, resumeId, onSaved }) {
 function StudioFooter({ draft, resumeId, onSaved }) {
   const { t } = useTranslation();
   const { saveResume, isSaving, saveError } = useSaveResume({ draft, resumeId, onSaved });
-  const { view, setView, scores, scoring, scoreResume, rewriting } = draft;
+  const { view, setView, scores, canSave, scoring, scoreResume, rewriting } = draft;
   const saveAction = { label: t('common.save'), isLoading: isSaving, onPress: saveResume };
   const editAction = { label: t('resume.actions.editInput'), onPress: () => setView('input') };
   const scoreAction = {
@@ -52,8 +53,8 @@ function StudioFooter({ draft, resumeId, onSaved }) {
     onPress: scoreResume,
   };
   const [secondaryAction, mainAction] = RESULT_VIEWS.includes(view)
-    ? [editAction, saveAction]
-    : [scores && saveAction, scoreAction];
+    ? [editAction, canSave ? saveAction : scoreAction]
+    : [canSave && saveAction, scoreAction];
   const buttonProps = { isFlexible: true, isDisabled: rewriting.isPending };
   return (
     <>
@@ -66,10 +67,36 @@ function StudioFooter({ draft, resumeId, onSaved }) {
   );
 }
 
-function ResumeStudio({ savedResume }) {
+/** Like `useDiscardGuard`, except that going back from an edit view returns to its result. */
+function useStudioGuard({ isDirty, canShowResult, showResult }) {
+  const navigation = useNavigation();
+  const guard = useDiscardGuard(isDirty && !canShowResult);
+  const isLeavingRef = useRef(false);
+
+  usePreventRemove(canShowResult, ({ data }) => {
+    if (isLeavingRef.current) navigation.dispatch(data.action);
+    else showResult();
+  });
+
+  function leaveScreen() {
+    isLeavingRef.current = true;
+    guard.leaveScreen();
+  }
+
+  return { ...guard, leaveScreen };
+}
+
+function ResumeStudio({ savedResume, latestResume, onReload }) {
   const { t } = useTranslation();
   const draft = useResumeDraft(savedResume);
-  const { discardSheet, leaveScreen } = useDiscardGuard(draft.isDirty);
+  const { discardSheet, leaveScreen } = useStudioGuard(draft);
+
+  // A mirrored record may predate an edit on another device. Only an unedited draft is replaced.
+  const shouldReload = !draft.isDirty && latestResume?.updatedAt > savedResume?.updatedAt;
+  useEffect(() => {
+    if (shouldReload) onReload(latestResume);
+  }, [shouldReload, latestResume, onReload]);
+
   const resumeId = savedResume?.id;
   const isResult = RESULT_VIEWS.includes(draft.view);
   const CurrentView = VIEWS[draft.view];
@@ -95,6 +122,7 @@ function ResumeStudio({ savedResume }) {
             onChange={draft.setView}
           />
         )}
+        {isResult && draft.isScoreOutdated && <Notice message={t('resume.result.outdated')} />}
         <CurrentView draft={draft} />
       </Page>
       {draft.rewriting.consentSheet}
@@ -105,10 +133,17 @@ function ResumeStudio({ savedResume }) {
 
 export function ResumeScreen({ route }) {
   const resumeId = route.params?.resumeId;
-  const query = useRecord('Resume', resumeId, { withEncryptedFields: true });
-  // The first record starts the draft, which no later snapshot or error may replace.
+  const query = useRecord('Resume', resumeId, { withEncryptedFields: true, isMirrored: true });
+  // The first record starts the draft, whose edits no later snapshot or error may replace.
   const [savedResume, setSavedResume] = useState(null);
   if (!savedResume && query.record) setSavedResume(query.record);
   if (resumeId && !savedResume) return <QueryPage query={query} />;
-  return <ResumeStudio savedResume={savedResume} />;
+  return (
+    <ResumeStudio
+      key={savedResume?.updatedAt}
+      savedResume={savedResume}
+      latestResume={query.record}
+      onReload={setSavedResume}
+    />
+  );
 }

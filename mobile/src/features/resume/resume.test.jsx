@@ -9,19 +9,26 @@ import {
   launchApp,
   openRoute,
   press,
+  setOnline,
   typeText,
+  waitForMirror,
 } from '../../../../test/support/app';
 import { createPdf } from '../../../../test/support/document-files';
 
 const RESUME_TEXT = '李雷\n工作经历\n我做Java开发，负责订单系统和支付系统';
+const RESUME = { sourceText: RESUME_TEXT, jd: '熟悉Java和Redis' };
 
 let user;
 let services;
 
-async function openRewrite() {
-  const patch = { sourceText: RESUME_TEXT, jd: '熟悉Java和Redis' };
-  const resumeId = await user.edit({ collection: 'Resume', action: 'create', patch });
+async function openResume() {
+  const resumeId = await user.edit({ collection: 'Resume', action: 'create', patch: RESUME });
   await openRoute('Resume', { resumeId });
+  return resumeId;
+}
+
+async function openRewrite() {
+  await openResume();
   await press('AI 改写', 'radio');
   await press('开始改写');
 }
@@ -67,4 +74,43 @@ test('scores an edited rewrite again', async () => {
   await typeText('改写后的简历', '- 负责Java和Redis开发');
   await press('重新评分');
   expect(await screen.findByRole('img', { name: '90 分' })).toBeOnTheScreen();
+});
+
+test('offers no save for a job description that has not been scored', async () => {
+  await openResume();
+  await press('修改原文');
+  await typeText('职位描述', '待遇优厚');
+  expect(screen.queryByRole('button', { name: '保存' })).toBeNull();
+});
+
+test('going back from an edit returns to the result with the edit', async () => {
+  await openRewrite();
+  await press('编辑');
+  await typeText('改写后的简历', '我的修改');
+  await press('返回');
+  expect(await screen.findByText('我的修改')).toBeOnTheScreen();
+});
+
+describe('a resume that was opened before', () => {
+  let resumeId;
+
+  beforeEach(async () => {
+    resumeId = await openResume();
+    await waitForMirror(services, '负责订单系统');
+  });
+
+  test('opens offline after a restart', async () => {
+    await setOnline(false);
+    await launchApp();
+    await openRoute('Resume', { resumeId });
+    expect(await screen.findByText('职位关键词')).toBeOnTheScreen();
+  });
+
+  test('shows an edit from another device', async () => {
+    await press('返回');
+    const patch = { ...RESUME, title: '新的职位' };
+    await user.edit({ collection: 'Resume', action: 'update', recordId: resumeId, patch });
+    await openRoute('Resume', { resumeId });
+    expect(await screen.findByText('新的职位')).toBeOnTheScreen();
+  });
 });

@@ -1,12 +1,14 @@
 import { resumeSchema } from '@xincheng/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
 import { useSchemaForm } from '../../components/fields/form';
 import { useCallableMutation } from '../../data/use-callable';
 import { useAiMutation } from '../ai';
 
 const EMPTY_RESUME = { title: '', sourceText: '', jd: '', rewritten: '' };
+const RESULT_VIEWS_BY_EDIT_VIEW = { input: 'source', edit: 'rewrite' };
 
 const pickScores = ({ score, sourceAnalysis, rewrittenAnalysis }) => ({
   score,
@@ -24,19 +26,27 @@ export function useResumeDraft(savedResume) {
   const form = useSchemaForm(resumeSchema, initialValues);
   const values = useWatch({ control: form.control });
   const [scores, setScores] = useState(savedResume ? pickScores(savedResume) : null);
+  const [scoredValues, setScoredValues] = useState(initialValues);
   const [view, setView] = useState(savedResume ? 'source' : 'input');
 
+  const showResult = () =>
+    setView((currentView) => RESULT_VIEWS_BY_EDIT_VIEW[currentView] ?? currentView);
+
   const scoring = useCallableMutation('aiResume', {
-    onSuccess({ result }) {
+    onMutate: () => form.getValues(),
+    onSuccess({ result }, input, sentValues) {
       setScores(pickScores(result));
-      setView((currentView) => (currentView === 'edit' ? 'rewrite' : 'source'));
+      setScoredValues(sentValues);
+      showResult();
     },
   });
   const rewriting = useAiMutation('aiResume', {
-    onSuccess({ result }) {
+    onMutate: () => form.getValues(),
+    onSuccess({ result }, input, sentValues) {
       if (!result) return;
       form.setValue('rewritten', result.rewritten);
       setScores(pickScores(result));
+      setScoredValues({ ...sentValues, rewritten: result.rewritten });
     },
   });
 
@@ -46,9 +56,17 @@ export function useResumeDraft(savedResume) {
     scores,
     view,
     setView,
+    showResult,
     scoring,
     rewriting,
     isDirty: Object.entries(initialValues).some(([name, value]) => values[name] !== value),
+    isScoreOutdated: ['sourceText', 'jd', 'rewritten'].some(
+      (name) => values[name] !== scoredValues[name],
+    ),
+    // The server refuses a `jd` without keywords, which only a scoring detects before the save.
+    canSave: scores !== null && values.jd === scoredValues.jd,
+    canShowResult:
+      scores !== null && view in RESULT_VIEWS_BY_EDIT_VIEW && v.is(resumeSchema, values),
     scoreResume: form.submitWith((input) => scoring.mutate({ ...input, action: 'score' })),
     rewriteResume: form.submitWith((input) =>
       rewriting.startRequest({ ...input, action: 'rewrite' }),

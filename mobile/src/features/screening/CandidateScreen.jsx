@@ -160,7 +160,11 @@ export function CandidateScreen({ route: { params } }) {
         keywords={analysis.keywords}
         missingHint={t('screening.candidate.missingHint')}
       />
-      <AiStatusNotice status={aiStatus} isTrimmed={isTrimmed} />
+      <AiStatusNotice
+        status={aiStatus}
+        isTrimmed={isTrimmed}
+        message={t('screening.candidate.noReview')}
+      />
       {review && <ReviewCard review={review} />}
       <ScorePartsCard parts={analysis.parts} />
       <Footnote>{t('screening.candidate.footnote')}</Footnote>

@@ -2,22 +2,16 @@ import { LIMITS, needsCandidateReview } from '@xincheng/domain';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PasteResumeSheet } from './PasteResumeSheet';
-import { useResumeUpload } from './use-resume-upload';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { MeterBar } from '../../components/charts/Bars';
 import { FileField } from '../../components/fields/FileField';
-import { Row } from '../../components/Layout';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useFormat } from '../../i18n/use-format';
-import { AiProgress, AiStatusNotice, useAiMutation } from '../ai';
-
-// Longer than the function's own timeout.
-const REVIEW_TIMEOUT_MS = 190_000;
+import { AiProgress, AiStatusNotice } from '../ai';
 
 function ProgressCard({ messageKey, doneCount, totalCount }) {
   const { t } = useTranslation();
@@ -68,47 +62,11 @@ function ReviewStatus({ candidates, review, onStart }) {
   );
 }
 
-/** Adds resumes to `job` from files or pasted text, then has the model review them. */
-export function ResumeIntake({ job, candidates }) {
-  const { t } = useTranslation();
-  const [isPasting, setIsPasting] = useState(false);
-  const upload = useResumeUpload(job);
-  const review = useAiMutation('aiScreen', { timeoutMs: REVIEW_TIMEOUT_MS });
-  const isEmpty = job.candidateCount === 0;
-  const isDisabled =
-    upload.isPending || review.isPending || job.candidateCount >= LIMITS.candidateCount;
-
-  const startReview = () => review.startRequest({ action: 'review', jobId: job.id });
-  const uploadFiles = () =>
-    upload.mutate(null, { onSuccess: (addedCount) => addedCount > 0 && startReview() });
-
-  const buttonProps = { variant: 'tonal', isFlexible: true, isDisabled };
+/** What the upload and the review are doing, or why they stopped. `intake` is from `useResumeIntake`. */
+export function IntakeStatus({ intake, candidates }) {
+  const { jobId, upload, review, startReview, isPasting, setIsPasting } = intake;
   return (
     <>
-      {isEmpty && (
-        <FileField
-          label={t('screening.upload.pick')}
-          hint={t('screening.upload.hint', { limit: LIMITS.candidateCount })}
-          isDisabled={isDisabled}
-          onPress={uploadFiles}
-        />
-      )}
-      <Row align="stretch">
-        {!isEmpty && (
-          <Button
-            label={t('screening.upload.pick')}
-            icon={Upload}
-            onPress={uploadFiles}
-            {...buttonProps}
-          />
-        )}
-        <Button
-          label={t('screening.upload.paste')}
-          icon={ClipboardPaste}
-          onPress={() => setIsPasting(true)}
-          {...buttonProps}
-        />
-      </Row>
       <ErrorNotice error={upload.error} />
       {upload.isPending && upload.progress && (
         <ProgressCard messageKey="screening.upload.progress" {...upload.progress} />
@@ -119,11 +77,40 @@ export function ResumeIntake({ job, candidates }) {
       )}
       <PasteResumeSheet
         isOpen={isPasting}
-        jobId={job.id}
+        jobId={jobId}
         onAdded={startReview}
         onClose={() => setIsPasting(false)}
       />
       {review.consentSheet}
+    </>
+  );
+}
+
+/** The two ways to add resumes: large for an empty job, and as icons with `isCompact`. */
+export function IntakeActions({ intake: { isDisabled, uploadFiles, setIsPasting }, isCompact }) {
+  const { t } = useTranslation();
+  const uploadProps = { label: t('screening.upload.pick'), isDisabled, onPress: uploadFiles };
+  const pasteProps = {
+    label: t('screening.upload.paste'),
+    icon: ClipboardPaste,
+    isDisabled,
+    onPress: () => setIsPasting(true),
+  };
+  if (isCompact) {
+    return (
+      <>
+        <IconButton icon={Upload} {...uploadProps} />
+        <IconButton {...pasteProps} />
+      </>
+    );
+  }
+  return (
+    <>
+      <FileField
+        hint={t('screening.upload.hint', { limit: LIMITS.candidateCount })}
+        {...uploadProps}
+      />
+      <Button variant="tonal" {...pasteProps} />
     </>
   );
 }

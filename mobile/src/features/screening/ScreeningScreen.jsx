@@ -5,13 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DelegateSheet } from './DelegateSheet';
-import { JobHero } from './JobHero';
-import { ResumeIntake } from './ResumeIntake';
+import { JobSummary } from './JobSummary';
+import { IntakeActions, IntakeStatus } from './ResumeIntake';
 import { StageBadge } from './StageBadge';
+import { useResumeIntake } from './use-resume-intake';
 import { Button } from '../../components/Button';
 import { ScoreArc } from '../../components/charts/ScoreArc';
 import { ChipFilter } from '../../components/Chip';
 import { DeleteRecordButton } from '../../components/DeleteRecordButton';
+import { Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
 import { QueryPage } from '../../components/QueryPage';
@@ -39,6 +41,7 @@ function Ranking({ job }) {
   const { t } = useTranslation();
   const [stage, setStage] = useState('all');
   const [isDelegating, setIsDelegating] = useState(false);
+  const intake = useResumeIntake(job);
   const list = useRecords({
     collection: 'Candidate',
     filters: [
@@ -63,6 +66,7 @@ function Ranking({ job }) {
 
   return (
     <ListPage
+      title={job.title}
       list={{ ...list, records: shownCandidates, hasMore: false }}
       renderRow={(candidate) => <CandidateRow candidate={candidate} />}
       empty={
@@ -81,17 +85,23 @@ function Ranking({ job }) {
         />
       }
       footer={
-        delegableCandidates.length > 0 && (
-          <Button
-            label={t('screening.delegation.title')}
-            icon={Headset}
-            onPress={() => setIsDelegating(true)}
-          />
+        hasCandidates && (
+          <Row gap="sm">
+            <IntakeActions intake={intake} isCompact />
+            <Button
+              label={t('screening.delegation.title')}
+              icon={Headset}
+              isFlexible
+              isDisabled={delegableCandidates.length === 0}
+              onPress={() => setIsDelegating(true)}
+            />
+          </Row>
         )
       }
     >
-      <JobHero job={job} candidates={candidates} />
-      <ResumeIntake job={job} candidates={candidates} />
+      <JobSummary job={job} candidates={candidates} />
+      {!hasCandidates && !list.isLoading && <IntakeActions intake={intake} />}
+      <IntakeStatus intake={intake} candidates={candidates} />
       {hasCandidates && <ChipFilter options={stageOptions} value={stage} onChange={setStage} />}
       <DelegateSheet
         isOpen={isDelegating}

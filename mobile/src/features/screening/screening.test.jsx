@@ -51,6 +51,17 @@ test('ranks the readable files and names the cause for the others', async () => 
   expect(screen.getByText(/作品集.pdf：文件超过 5 MB.*扫描.pdf：这是扫描件/s)).toBeOnTheScreen();
 });
 
+test('an upload without AI consent offers the review and opens no sheet', async () => {
+  await admin.call('setAiConsent', { isGranted: false });
+  services.files.pickFiles.mockResolvedValue([
+    createPickedFile('a.pdf', await createPdf([HR_RESUMES[1]])),
+  ]);
+  await openRoute('Screening', { jobId: await createScreeningJob(admin) });
+  await press('导入简历');
+  await screen.findByText('1 份简历已评分，还没有 AI 点评');
+  expect(screen.queryByText('使用 AI 功能前')).toBeNull();
+});
+
 test('adds a pasted resume', async () => {
   await openJobWithCandidate();
   await press('粘贴简历');

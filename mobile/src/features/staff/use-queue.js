@@ -11,13 +11,17 @@ function listQueueFilters({ view, searchTerm }) {
   return view === 'all' ? [] : [['order.status', '==', view]];
 }
 
-/** Reads the adviser's threads in `view`, or all that match `searchTerm`, the longest waiting first. */
-export function useQueue(selection) {
+/**
+ * Reads the adviser's threads in `view`, or all that match `searchTerm`. The `awaiting` view starts
+ * with the longest waiting, and any other selection with the newest.
+ */
+export function useQueue({ view, searchTerm }) {
   const { userId } = useSession();
+  const isOldestFirst = view === 'awaiting' && !searchTerm;
   return useRecords({
     collection: 'Thread',
-    filters: [['advisorId', '==', userId], ...listQueueFilters(selection)],
-    orderBy: ['queuedAt', 'asc'],
+    filters: [['advisorId', '==', userId], ...listQueueFilters({ view, searchTerm })],
+    orderBy: ['queuedAt', isOldestFirst ? 'asc' : 'desc'],
     // The badge shows counts up to 99.
     pageSize: 100,
   });

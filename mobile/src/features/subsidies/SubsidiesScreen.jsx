@@ -22,31 +22,28 @@ import { useOpenRoute } from '../../navigation/routes';
 
 const AUDIENCES_BY_CHECK = { retention: 'company', housing: 'individual' };
 
-function EligibilityShortcuts({ subsidies, cityCode }) {
+/** Opens the check of `category`, in `chosenCityCode` or else in the city of its applicant. */
+function EligibilityShortcut({ category, subsidies, chosenCityCode }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
+  const audience = AUDIENCES_BY_CHECK[category];
+  const applicant = useApplicant(audience);
+  const cityCode = chosenCityCode ?? applicant.cityCode;
+  const subsidy = findFeaturedSubsidy(subsidies, { category, cityCode });
+  if (!subsidy) return null;
   return (
-    <Row align="stretch">
-      {Object.entries(AUDIENCES_BY_CHECK).map(([category, audience]) => {
-        const subsidy = findFeaturedSubsidy(subsidies, { category, cityCode });
-        if (!subsidy) return null;
-        return (
-          <SurfaceCard
-            key={category}
-            style={styles.shortcut}
-            onPress={() => openRoute('Subsidy', { subsidyId: subsidy.id, audience })}
-          >
-            <IconTile {...CATEGORY_STYLES[category]} />
-            <Column gap="xxs">
-              <AppText variant="strong">{t(`subsidies.checks.${category}.title`)}</AppText>
-              <AppText variant="caption" tone="tertiary">
-                {t(`subsidies.checks.${category}.text`)}
-              </AppText>
-            </Column>
-          </SurfaceCard>
-        );
-      })}
-    </Row>
+    <SurfaceCard
+      style={styles.shortcut}
+      onPress={() => openRoute('Subsidy', { subsidyId: subsidy.id, audience })}
+    >
+      <IconTile {...CATEGORY_STYLES[category]} />
+      <Column gap="xxs">
+        <AppText variant="strong">{t(`subsidies.checks.${category}.title`)}</AppText>
+        <AppText variant="caption" tone="tertiary">
+          {t(`subsidies.checks.${category}.text`)}
+        </AppText>
+      </Column>
+    </SurfaceCard>
   );
 }
 
@@ -82,11 +79,10 @@ function SubsidyFilters({ audience, cityCode, onAudienceChange, onCityChange }) 
 }
 
 /** Each list is a whole page, and `children` go at its top. */
-function SubsidyList({ children }) {
+function SubsidyList({ filters, onFiltersChange, children }) {
   const { t } = useTranslation();
   const subsidies = useSubsidies();
-  const [audience, setAudience] = useState('individual');
-  const [chosenCityCode, setChosenCityCode] = useState(null);
+  const { audience, chosenCityCode } = filters;
   const applicant = useApplicant(audience);
   const cityCode = chosenCityCode ?? applicant.cityCode;
   const matches = matchSubsidies(subsidies.records, {
@@ -110,11 +106,19 @@ function SubsidyList({ children }) {
       }}
     >
       {children}
-      <EligibilityShortcuts subsidies={subsidies.records} cityCode={cityCode} />
+      <Row align="stretch">
+        {Object.keys(AUDIENCES_BY_CHECK).map((category) => (
+          <EligibilityShortcut
+            key={category}
+            {...{ category, chosenCityCode }}
+            subsidies={subsidies.records}
+          />
+        ))}
+      </Row>
       <SubsidyFilters
         {...{ audience, cityCode }}
-        onAudienceChange={setAudience}
-        onCityChange={setChosenCityCode}
+        onAudienceChange={(value) => onFiltersChange({ ...filters, audience: value })}
+        onCityChange={(value) => onFiltersChange({ ...filters, chosenCityCode: value })}
       />
     </ListPage>
   );
@@ -123,20 +127,24 @@ function SubsidyList({ children }) {
 export function SubsidiesScreen() {
   const { t } = useTranslation();
   const [view, setView] = useState('subsidies');
+  const [filters, setFilters] = useState({ audience: 'individual', chosenCityCode: null });
   const options = ['subsidies', 'feed'].map((value) => ({
     value,
     label: t(`subsidies.views.${value}`),
   }));
-  const List = view === 'feed' ? FeedList : SubsidyList;
+  const viewField = (
+    <SegmentedField
+      label={t('subsidies.title')}
+      options={options}
+      value={view}
+      onChange={setView}
+    />
+  );
+  if (view === 'feed') return <FeedList>{viewField}</FeedList>;
   return (
-    <List>
-      <SegmentedField
-        label={t('subsidies.title')}
-        options={options}
-        value={view}
-        onChange={setView}
-      />
-    </List>
+    <SubsidyList filters={filters} onFiltersChange={setFilters}>
+      {viewField}
+    </SubsidyList>
   );
 }
 

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatPrice } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
+import { StatusBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { SegmentedField } from '../../components/fields/SegmentedField';
 import { HeroCard } from '../../components/HeroCard';
@@ -19,20 +21,39 @@ import { useSnackbar } from '../../components/Snackbar';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useCallableQuery } from '../../data/use-callable';
 import { useEditMutation } from '../../data/use-edits';
-import { useRecords } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 import { CompanyGate } from '../company';
 import { ApplyButton } from './ApplyButton';
 import { CATEGORY_STYLES, SubsidyStateBadge } from './SubsidyRow';
+import { useSubsidyMatches } from './use-subsidies';
 
 const STATUSES = ['new', 'applied', 'dismissed'];
+
+function ReasonLine({ icon, tone, text }) {
+  return (
+    <Row gap="sm" align="flex-start">
+      <Icon icon={icon} tone={tone} size={18} />
+      <Column isFlexible>
+        <AppText variant="small" tone="secondary">
+          {text}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
 
 function MatchReasons({ reason }) {
   const { t } = useTranslation();
   const { localizeText } = useFormat();
-  const { regionName, metConditions, recentHireCount, openConditionCount } = reason;
+  const {
+    regionName,
+    metConditions,
+    unmetConditions = [],
+    recentHireCount,
+    openConditionCount,
+  } = reason;
   const lines = [
     regionName
       ? t('subsidies.matches.local', { region: localizeText(regionName) })
@@ -43,14 +64,10 @@ function MatchReasons({ reason }) {
   return (
     <Column gap="xs">
       {lines.filter(Boolean).map((line) => (
-        <Row key={line} gap="sm" align="flex-start">
-          <Icon icon={CircleCheck} tone="success" size={18} />
-          <Column isFlexible>
-            <AppText variant="small" tone="secondary">
-              {line}
-            </AppText>
-          </Column>
-        </Row>
+        <ReasonLine key={line} icon={CircleCheck} tone="success" text={line} />
+      ))}
+      {unmetConditions.map(localizeText).map((line) => (
+        <ReasonLine key={line} icon={CircleX} tone="danger" text={line} />
       ))}
       {openConditionCount > 0 && (
         <AppText variant="caption" tone="tertiary">
@@ -117,7 +134,7 @@ function MatchCard({ match }) {
   const { localizeText } = useFormat();
   const formatPrice = useFormatPrice();
   const openRoute = useOpenRoute();
-  const { subsidyId, amountLabel, amountMaxFen } = match;
+  const { subsidyId, amountLabel, amountMaxFen, isRuledOut } = match;
   return (
     <SurfaceCard style={styles.card}>
       <ListRow
@@ -127,7 +144,7 @@ function MatchCard({ match }) {
         subtitleLineCount={3}
         onPress={() => openRoute('Subsidy', { subsidyId, audience: 'company' })}
       />
-      {(amountMaxFen !== null || match.state !== 'current') && (
+      {(amountMaxFen !== null || isRuledOut || match.state !== 'current') && (
         <Row gap="sm" isWrapping>
           {amountMaxFen !== null && (
             <AppText variant="heading" tone="accent">
@@ -135,6 +152,9 @@ function MatchCard({ match }) {
                 amount: formatPrice(amountMaxFen),
               })}
             </AppText>
+          )}
+          {isRuledOut && (
+            <StatusBadge hue="warning" label={t('subsidies.verdicts.unlikely.title')} />
           )}
           <SubsidyStateBadge state={match.state} />
         </Row>
@@ -155,13 +175,11 @@ function MatchList({ company }) {
     { companyId },
     { refetchOnMount: 'always' },
   );
-  const list = useRecords({
-    collection: 'SubsidyMatch',
-    filters: [['companyId', '==', companyId]],
-    pageSize: 200,
-  });
-  const listMatches = (value) => list.records.filter((match) => match.status === value);
-  const matches = listMatches(status).sort((first, second) => first.sortIndex - second.sortIndex);
+  const list = useSubsidyMatches(companyId);
+  const matches = list.records.filter((match) => match.status === status);
+  const newCount = list.records.filter(
+    (match) => match.status === 'new' && !match.isRuledOut,
+  ).length;
   const options = STATUSES.map((value) => ({
     value,
     label: t(`subsidies.matches.statuses.${value}`),
@@ -180,7 +198,7 @@ function MatchList({ company }) {
               })}
             >
               <AppText variant="largeTitle" tone="onHero">
-                {t('subsidies.matches.count', { count: listMatches('new').length })}
+                {t('subsidies.matches.count', { count: newCount })}
               </AppText>
             </HeroCard>
             <SegmentedField

@@ -12,7 +12,7 @@ import { DetailPanel, DetailRow } from '../../components/ListRow';
 import { Footnote, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ErrorView, QueryView } from '../../components/QueryView';
-import { SurfaceCard } from '../../components/SurfaceCard';
+import { DividedList, SurfaceCard } from '../../components/SurfaceCard';
 import { getToday } from '../../data/clock';
 import { useProfile } from '../../data/use-profile';
 import { useFormat } from '../../i18n/use-format';
@@ -44,9 +44,7 @@ function SourceCard({ subsidy: { source, validTo } }) {
   );
 }
 
-function SubsidyDetails({ subsidy, state, audience }) {
-  const { t } = useTranslation();
-  const { formatDay, localizeText } = useFormat();
+function EligibilityCheck({ subsidy, audience }) {
   const applicant = useApplicant(audience);
   // The stored value follows a keystroke too late for a text field.
   const [editedAnswers, setEditedAnswers] = useState(null);
@@ -56,6 +54,37 @@ function SubsidyDetails({ subsidy, state, audience }) {
     applicant.saveAnswers(answers);
   }
 
+  return (
+    <EligibilityCard
+      subsidy={subsidy}
+      evaluation={evaluateSubsidy(subsidy, applicant.facts, applicant.answers)}
+      answers={editedAnswers ?? applicant.enteredAnswers}
+      onChange={changeAnswers}
+    />
+  );
+}
+
+/** An adviser reads a programme for a client, so their own profile decides no condition. */
+function ConditionList({ subsidy }) {
+  const { t } = useTranslation();
+  const { localizeText } = useFormat();
+  return (
+    <SurfaceCard title={t('subsidies.detail.conditions')}>
+      <DividedList>
+        {subsidy.conditions.map(({ id, label }) => (
+          <AppText key={id} variant="small">
+            {localizeText(label)}
+          </AppText>
+        ))}
+      </DividedList>
+    </SurfaceCard>
+  );
+}
+
+function SubsidyDetails({ subsidy, state, audience }) {
+  const { t } = useTranslation();
+  const { formatDay, localizeText } = useFormat();
+  const { role } = useProfile();
   return (
     <>
       <HeroCard
@@ -82,12 +111,11 @@ function SubsidyDetails({ subsidy, state, audience }) {
           {localizeText(subsidy.summary)}
         </AppText>
       </SurfaceCard>
-      <EligibilityCard
-        subsidy={subsidy}
-        evaluation={evaluateSubsidy(subsidy, applicant.facts, applicant.answers)}
-        answers={editedAnswers ?? applicant.enteredAnswers}
-        onChange={changeAnswers}
-      />
+      {role === 'adviser' ? (
+        <ConditionList subsidy={subsidy} />
+      ) : (
+        <EligibilityCheck {...{ subsidy, audience }} />
+      )}
       <SourceCard subsidy={subsidy} />
       <Footnote>{t('subsidies.footnote')}</Footnote>
     </>

@@ -26,6 +26,14 @@ test('shows no amount for an unconfirmed programme, and offers the adviser', asy
   expect(screen.getByRole('button', { name: '咨询顾问' })).toBeOnTheScreen();
 });
 
+test('keeps the audience filter across the feed', async () => {
+  await openSubsidies('310000');
+  await press('企业');
+  await press('资讯与指南', 'radio');
+  await press('补贴', 'radio');
+  expect(screen.getByRole('button', { name: '企业' })).toBeSelected();
+});
+
 describe('a company’s matches', () => {
   beforeEach(async () => {
     const user = await createUser({ role: 'admin' });
@@ -39,6 +47,14 @@ describe('a company’s matches', () => {
     await typeText('参保人数', '100');
     await typeText('去年裁员人数', '6');
     expect(await screen.findByText('暂不符合')).toBeOnTheScreen();
+  });
+
+  test('count one fewer when the check rules one out', async () => {
+    await press(/失业保险稳岗返还/);
+    await typeText('参保人数', '100');
+    await typeText('去年裁员人数', '6');
+    await press('返回');
+    expect(await screen.findByText('3 项可能符合')).toBeOnTheScreen();
   });
 
   test('count one fewer after a dismissal', async () => {
@@ -75,6 +91,13 @@ describe('an adviser', () => {
     await press('资讯与指南', 'radio');
     await press(new RegExp(title));
     expect(await screen.findByText('请在月底前提交材料。')).toBeOnTheScreen();
+  });
+
+  test('sees a programme’s conditions without a check', async () => {
+    await launchApp({ user: adviser });
+    await openRoute('Subsidy', { subsidyId: 'job-retention-refund', audience: 'company' });
+    await screen.findByText('申请条件');
+    expect(screen.queryByText('条件自测')).toBeNull();
   });
 
   test('sees an order’s policies and drafts its case summary', async () => {

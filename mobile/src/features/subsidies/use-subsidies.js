@@ -1,4 +1,5 @@
 import {
+  evaluateSubsidy,
   getCompanySubsidyFacts,
   getPersonSubsidyFacts,
   SUBSIDY_FIGURE_SCHEMAS,
@@ -47,4 +48,46 @@ export function useApplicant(audience) {
     enteredAnswers,
     saveAnswers: stored.saveValue,
   };
+}
+
+/** Returns the stored `match` with the amount and the reasons that follow from the admin's answers. */
+function applyAnswers(match, subsidy, { facts, answers }) {
+  const { recentHireCount } = match.reason;
+  const { verdict, conditions, ceilingFen } = evaluateSubsidy(
+    subsidy,
+    { ...facts, recentHireCount },
+    answers,
+  );
+  return {
+    ...match,
+    isRuledOut: verdict === 'unlikely',
+    amountMaxFen: ceilingFen,
+    reason: {
+      ...match.reason,
+      metConditions: conditions.filter(({ isMet }) => isMet).map(({ label }) => label),
+      unmetConditions: conditions.filter(({ isMet }) => isMet === false).map(({ label }) => label),
+      recentHireCount: answers.figures.eligibleHireCount === undefined ? recentHireCount : 0,
+      openConditionCount: conditions.filter(({ isMet }) => isMet === null).length,
+    },
+  };
+}
+
+/** Reads a company's matches in display order: one that the admin's answers rule out comes last. */
+export function useSubsidyMatches(companyId) {
+  const applicant = useApplicant('company');
+  const subsidies = useSubsidies();
+  const list = useRecords({
+    collection: 'SubsidyMatch',
+    filters: [['companyId', '==', companyId]],
+    pageSize: 200,
+  });
+  const records = list.records
+    .map((match) => {
+      const subsidy = subsidies.records.find(({ id }) => id === match.subsidyId);
+      return subsidy ? applyAnswers(match, subsidy, applicant) : { ...match, isRuledOut: false };
+    })
+    .sort(
+      (first, second) => first.isRuledOut - second.isRuledOut || first.sortIndex - second.sortIndex,
+    );
+  return { ...list, records };
 }

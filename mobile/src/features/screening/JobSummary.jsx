@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { HeroCard } from '../../components/HeroCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -41,37 +40,30 @@ function RequirementsSheet({ job, ...sheetProps }) {
   );
 }
 
-/** A screening's figures, and the requirements that its candidates are scored on. */
-export function JobHero({ job, candidates }) {
+/** The requirements that a screening scores on, and its figures once it has `candidates`. */
+export function JobSummary({ job, candidates }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const scores = candidates.map(({ score }) => score);
+  const hasCandidates = candidates.length > 0;
   const ignoredCount = job.ignoredRequirements.length;
-  const stats = [
-    { label: t('screening.job.resumes'), value: `${scores.length} / ${LIMITS.candidateCount}` },
-    {
-      label: t('screening.job.strong', { score: STRONG_SCORE }),
-      value: scores.filter((score) => score >= STRONG_SCORE).length,
-    },
-    { label: t('screening.job.best'), value: scores[0] ?? '–' },
-  ];
+  const fairnessText =
+    ignoredCount > 0
+      ? t('screening.job.ignoredCount', { count: ignoredCount })
+      : t('screening.fairness');
+  const figuresText = t('screening.job.figures', {
+    candidateCount: candidates.length,
+    limit: LIMITS.candidateCount,
+    strongCount: candidates.filter(({ score }) => score >= STRONG_SCORE).length,
+    score: STRONG_SCORE,
+  });
   return (
     <>
-      <HeroCard label={t('screening.job.label')} stats={stats}>
-        <AppText variant="title" tone="onHero">
-          {job.title}
-        </AppText>
-      </HeroCard>
       <RowGroup>
         <ListRow
           icon={ListChecks}
           hue="teal"
           title={t('screening.job.keywordCount', { count: job.requirements.keywords.length })}
-          subtitle={
-            ignoredCount > 0
-              ? t('screening.job.ignoredCount', { count: ignoredCount })
-              : t('screening.fairness')
-          }
+          subtitle={hasCandidates ? figuresText : fairnessText}
           subtitleLineCount={3}
           onPress={() => setIsOpen(true)}
         />
