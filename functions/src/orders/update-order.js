@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyOrderEvent, getOrderThreadId } from '@xincheng/domain';
+import {
+  AppError,
+  applyOrderEvent,
+  findNextOrderStatus,
+  FUND_WITHDRAWAL_SERVICE_ID,
+  getOrderThreadId,
+} from '@xincheng/domain';
 
 import { getThreadReference, requireParticipant, writeMessage } from '../advisers/index.js';
 import { getProfileReference } from '../platform/access.js';
 import { getRecord, getTimestamp } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
+import { hasWithdrawalEntry } from '../wallet/index.js';
 
 export function getOrderReference(orderId) {
   return db.doc(`ServiceOrder/${orderId}`);
@@ -41,10 +48,28 @@ export async function recordOrderEvent(transaction, order, { sender, ...eventFie
   );
 }
 
+/** A withdrawal order is `done` only with its ledger entry, and `cancelled` only without one. */
+async function assertStatusMatchesLedger(transaction, order, nextStatus) {
+  const hasEntry = await hasWithdrawalEntry(order.id, transaction);
+  if (nextStatus === 'done' && !hasEntry) {
+    throw new AppError(
+      'order_withdrawal_not_recorded',
+      `Order ${order.id} has no withdrawal entry`,
+    );
+  }
+  if (nextStatus === 'cancelled' && hasEntry) {
+    throw new AppError('order_withdrawal_recorded', `Order ${order.id} has a withdrawal entry`);
+  }
+}
+
 export async function updateOrder({ userId, input: { orderId, ...eventFields } }) {
   const sender = await getRecord(getProfileReference(userId));
   await db.runTransaction(async (transaction) => {
     const { order, role } = await requireOrderAccess(userId, orderId, transaction);
+    if (order.service === FUND_WITHDRAWAL_SERVICE_ID) {
+      const nextStatus = findNextOrderStatus(order, role, eventFields.action);
+      await assertStatusMatchesLedger(transaction, order, nextStatus);
+    }
     await recordOrderEvent(transaction, order, { ...eventFields, actor: role, sender });
   });
 }

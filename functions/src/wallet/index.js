@@ -34,6 +34,8 @@ import { listWalletDeletionBlockers, unlinkOwnedWallets, unlinkWallet } from './
 import { defineCallable } from '../platform/callable.js';
 import { getTimestamp } from '../platform/documents.js';
 
+export { hasWithdrawalEntry } from './staff.js';
+
 /** For functions that handle a whole batch or roster. */
 const BULK_OPTIONS = { timeoutSeconds: 300, memory: '512MiB' };
 

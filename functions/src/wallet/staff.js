@@ -11,6 +11,7 @@ import { findRecord, listRecords } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 const compareNewestFirst = (first, second) => second.createdAt.localeCompare(first.createdAt);
+const getWithdrawalReference = (orderId) => ledgerEntries.doc(getEntryId('withdrawal', orderId));
 
 async function listWithdrawals(companyId) {
   const query = ledgerEntries.where('companyId', '==', companyId).where('kind', '==', 'withdrawal');
@@ -59,11 +60,15 @@ export async function getCompanyWalletSummary(context, { userId, input }) {
   };
 }
 
+export async function hasWithdrawalEntry(orderId, transaction) {
+  return Boolean(await findRecord(getWithdrawalReference(orderId), transaction));
+}
+
 /** Records the return of unused funds to the company, once per service order. */
 export function recordWithdrawal({ getNow }, { userId, input }) {
   const { orderId, amountFen, reference } = input;
   const orderReference = db.collection('ServiceOrder').doc(orderId);
-  const entryReference = ledgerEntries.doc(getEntryId('withdrawal', orderId));
+  const entryReference = getWithdrawalReference(orderId);
 
   return db.runTransaction(async (transaction) => {
     const { record, company } = await requireAdvisedRecord(userId, orderReference, transaction);

@@ -51,6 +51,35 @@ describe('recordWithdrawal', () => {
     await expectError(recordWithdrawal(1), 'wallet_request_conflict');
   });
 
+  describe('and its started order', () => {
+    let withdrawal;
+    const updateOrder = (action) =>
+      adviser.call('updateOrder', { orderId: withdrawal.orderId, action });
+
+    beforeEach(async () => {
+      withdrawal = await createWithdrawalOrder();
+      await updateOrder('start');
+    });
+
+    test.each([
+      ['complete', false, 'order_withdrawal_not_recorded'],
+      ['cancel', true, 'order_withdrawal_recorded'],
+    ])('refuses %s when isRecorded is %s', async (action, isRecorded, expectedCode) => {
+      if (isRecorded) await withdrawal.recordWithdrawal(400_00);
+      await expectError(updateOrder(action), expectedCode);
+    });
+
+    test.each([
+      ['complete', true, 'done'],
+      ['cancel', false, 'cancelled'],
+    ])('allows %s when isRecorded is %s', async (action, isRecorded, expectedStatus) => {
+      if (isRecorded) await withdrawal.recordWithdrawal(400_00);
+      await updateOrder(action);
+      const order = await db.doc(`ServiceOrder/${withdrawal.orderId}`).get();
+      expect(order.get('status')).toBe(expectedStatus);
+    });
+  });
+
   test('refuses funds that are granted', async () => {
     const { recordWithdrawal } = await createWithdrawalOrder();
     await expectError(recordWithdrawal(900_01), 'wallet_insufficient_funds');
