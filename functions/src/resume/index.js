@@ -14,13 +14,13 @@ export { assignSections } from './matching/resume-sections.js';
 export { scoreResume } from './matching/score-resume.js';
 export { splitSentences } from './matching/text-lines.js';
 
-/** Returns the computed fields of a Resume. They describe the rewrite when there is one. */
-function analyzeResume({ sourceText, jd, rewritten }) {
+/** Returns the computed fields of a Resume. They describe the rewrite when there is a current one. */
+function analyzeResume({ sourceText, jd, rewritten, isRewriteOutdated }) {
   const job = parseJob(jd);
   const today = getToday();
   const sourceAnalysis = scoreResume({ resumeText: sourceText, job, today });
   const rewrittenAnalysis = rewritten ? scoreResume({ resumeText: rewritten, job, today }) : null;
-  const { score, keywords } = rewrittenAnalysis ?? sourceAnalysis;
+  const { score, keywords } = rewritten && !isRewriteOutdated ? rewrittenAnalysis : sourceAnalysis;
   return {
     score,
     keywords: keywords.map(({ label }) => label),

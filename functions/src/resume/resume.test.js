@@ -108,6 +108,12 @@ describe('a saved resume', () => {
     expect(await readResume(recordId)).toMatchObject({ score: 90, missing: [] });
   });
 
+  test('has the score of its source when its rewrite is outdated', async () => {
+    const rewritten = '- 负责Java和Redis开发';
+    const id = await saveResume({ ...SHORT_RESUME, rewritten, isRewriteOutdated: true });
+    expect(await readResume(id)).toMatchObject({ score: 46, rewritten });
+  });
+
   test('shows only its title and score unencrypted', async () => {
     const id = await saveResume(RESUME);
     const storedText = JSON.stringify((await db.doc(`Resume/${id}`).get()).data());

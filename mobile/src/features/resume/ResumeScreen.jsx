@@ -19,7 +19,7 @@ import { useRecord } from '../../data/use-records';
 const VIEWS = { input: InputView, source: SourceView, rewrite: RewriteView, edit: EditView };
 const RESULT_VIEWS = ['source', 'rewrite'];
 
-function useSaveResume({ draft: { form, scores }, resumeId, onSaved }) {
+function useSaveResume({ draft: { form, scores, isRewriteOutdated }, resumeId, onSaved }) {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
   const save = useEditMutation({
@@ -28,12 +28,12 @@ function useSaveResume({ draft: { form, scores }, resumeId, onSaved }) {
       onSaved();
     },
   });
-  const saveResume = form.submitWith((patch) =>
+  const saveResume = form.submitWith((values) =>
     save.mutate({
       collection: 'Resume',
       action: resumeId ? 'update' : 'create',
       recordId: resumeId,
-      patch,
+      patch: { ...values, isRewriteOutdated },
       localFields: scores,
     }),
   );

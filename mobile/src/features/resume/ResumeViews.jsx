@@ -74,7 +74,7 @@ export function SourceView({ draft: { values, scores } }) {
   );
 }
 
-function RewriteCard({ draft: { values, setView, rewriting, rewriteResume } }) {
+function RewriteCard({ draft: { values, isRewriteOutdated, setView, rewriting, rewriteResume } }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -87,6 +87,7 @@ function RewriteCard({ draft: { values, setView, rewriting, rewriteResume } }) {
 
   return (
     <SurfaceCard title={t('resume.rewrite.heading')} accessory={<AiLabel />}>
+      {isRewriteOutdated && <Notice hue="warning" message={t('resume.rewrite.outdated')} />}
       <Row gap="sm" isWrapping>
         <Chip label={t('common.copy')} icon={Copy} onPress={() => copyText(values.rewritten)} />
         <Chip

@@ -91,6 +91,16 @@ test('going back from an edit returns to the result with the edit', async () => 
   expect(await screen.findByText('我的修改')).toBeOnTheScreen();
 });
 
+test('keeps a rewrite and marks it outdated after its source changes', async () => {
+  await openRewrite();
+  await screen.findByText('改写后的简历');
+  await press('修改原文');
+  await typeText('简历内容', `${RESUME_TEXT}\n负责Redis缓存`);
+  await press('重新评分');
+  await press('AI 改写', 'radio');
+  expect(await screen.findByText(/这份改写还是按旧内容生成的/)).toBeOnTheScreen();
+});
+
 describe('a resume that was opened before', () => {
   let resumeId;
 

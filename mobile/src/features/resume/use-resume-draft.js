@@ -27,6 +27,13 @@ export function useResumeDraft(savedResume) {
   const values = useWatch({ control: form.control });
   const [scores, setScores] = useState(savedResume ? pickScores(savedResume) : null);
   const [scoredValues, setScoredValues] = useState(initialValues);
+  // The texts from which `rewritten` was generated, or null when they are no longer known.
+  const [rewriteInput, setRewriteInput] = useState(
+    savedResume?.isRewriteOutdated ? null : initialValues,
+  );
+  const isRewriteOutdated =
+    values.rewritten !== '' &&
+    (values.sourceText !== rewriteInput?.sourceText || values.jd !== rewriteInput?.jd);
   const [view, setView] = useState(savedResume ? 'source' : 'input');
 
   const showResult = () =>
@@ -46,6 +53,7 @@ export function useResumeDraft(savedResume) {
       if (!result) return;
       form.setValue('rewritten', result.rewritten);
       setScores(pickScores(result));
+      setRewriteInput(sentValues);
       setScoredValues({ ...sentValues, rewritten: result.rewritten });
     },
   });
@@ -59,6 +67,7 @@ export function useResumeDraft(savedResume) {
     showResult,
     scoring,
     rewriting,
+    isRewriteOutdated,
     isDirty: Object.entries(initialValues).some(([name, value]) => values[name] !== value),
     isScoreOutdated: ['sourceText', 'jd', 'rewritten'].some(
       (name) => values[name] !== scoredValues[name],
@@ -67,7 +76,9 @@ export function useResumeDraft(savedResume) {
     canSave: scores !== null && values.jd === scoredValues.jd,
     canShowResult:
       scores !== null && view in RESULT_VIEWS_BY_EDIT_VIEW && v.is(resumeSchema, values),
-    scoreResume: form.submitWith((input) => scoring.mutate({ ...input, action: 'score' })),
+    scoreResume: form.submitWith((input) =>
+      scoring.mutate({ ...input, isRewriteOutdated, action: 'score' }),
+    ),
     rewriteResume: form.submitWith((input) =>
       rewriting.startRequest({ ...input, action: 'rewrite' }),
     ),
