@@ -92,6 +92,7 @@ async function storeOrder(transaction, request, service) {
     reference: generateReference(),
     cityCode: client.cityCode ?? null,
     note,
+    ...(request.subsidyId && { subsidyId: request.subsidyId }),
     encrypted: cipher.encryptFields(orderReference.path, { answers }),
   });
   transaction.create(orderReference, order);
@@ -123,7 +124,7 @@ async function storeOrder(transaction, request, service) {
  * Creates a ServiceOrder with its thread, once per `orderId`, and returns it. The order belongs to
  * `companyId` when that is given. `shownPriceFen` is the price that the user saw, null for a quote.
  * `note` and `attachments` (`[{ name, bytes }]`) go into the thread; a repeat call posts only the
- * attachments that are still missing.
+ * attachments that are still missing. `subsidyId` names the programme of an application.
  */
 export async function createServiceOrder({
   cipher,
@@ -135,6 +136,7 @@ export async function createServiceOrder({
   note = '',
   answers = {},
   attachments = [],
+  subsidyId,
 }) {
   attachments.forEach(assertAttachmentSize);
   const service = await getService(serviceId);
@@ -143,7 +145,17 @@ export async function createServiceOrder({
   const clientPath = getClientPath({ userId, companyId });
   await ensureAdviser(clientPath);
 
-  const request = { cipher, userId, orderId, companyId, clientPath, shownPriceFen, note, answers };
+  const request = {
+    cipher,
+    userId,
+    orderId,
+    companyId,
+    clientPath,
+    shownPriceFen,
+    note,
+    answers,
+    subsidyId,
+  };
   const order = await db.runTransaction((transaction) => storeOrder(transaction, request, service));
   const threadId = getOrderThreadId(orderId);
   for (const [index, attachment] of attachments.entries()) {

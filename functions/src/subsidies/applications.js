@@ -1,6 +1,8 @@
 import {
   AppError,
   evaluateSubsidy,
+  formatYuan,
+  getClientPath,
   getCompanySubsidyFacts,
   getPersonSubsidyFacts,
   getSubsidyState,
@@ -11,10 +13,24 @@ import {
 import { findMatchOrder, getMatchReference, refreshSubsidyMatches } from './matches.js';
 import { createServiceOrder } from '../orders/index.js';
 import { getProfileReference, requireCompanyAdmin } from '../platform/access.js';
-import { findRecord, getRecord, getTimestamp, getToday } from '../platform/documents.js';
+import {
+  findRecord,
+  getRecord,
+  getTimestamp,
+  getToday,
+  listRecords,
+} from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 const MARKS_BY_RESULT = { true: '✓', false: '✗', null: '?' };
+const FIGURE_LABELS = {
+  insuredHeadcount: { zh: '参保人数', en: 'Insured staff' },
+  layoffCount: { zh: '去年裁员人数', en: 'Laid off last year' },
+  eligibleHireCount: { zh: '符合条件的新员工', en: 'Eligible hires' },
+  priorityHireCount: { zh: '新招重点群体', en: 'Priority hires' },
+  premiumFen: { zh: '去年缴纳的失业保险费', en: 'Last year’s unemployment premiums' },
+  ceilingFen: { zh: '估算最高金额', en: 'Estimated maximum' },
+};
 
 async function loadFacts({ cipher, userId, companyId }) {
   if (companyId) {
@@ -25,18 +41,44 @@ async function loadFacts({ cipher, userId, companyId }) {
   return getPersonSubsidyFacts(profile, getToday());
 }
 
-/** Returns the programme's name and one marked line per condition, for the adviser. */
-function describeApplication(subsidy, { conditions }, language) {
-  const lines = conditions.map(
-    ({ isMet, label }) => `${MARKS_BY_RESULT[isMet]} ${label[language]}`,
-  );
-  return [subsidy.name[language], ...lines].join('\n');
+/** Returns the names of the figures that the programme's check asks for. */
+function listFigureNames(subsidy, conditions) {
+  const names = new Set(conditions.flatMap(({ figureNames = [] }) => figureNames));
+  if (subsidy.amount?.ceiling?.type === 'premium_share') names.add('premiumFen');
+  return [...names];
 }
 
-/** Returns the id of the match's order while that is under way, so that two admins share one. */
-async function findOpenOrderId(matchReference) {
-  const order = await findMatchOrder(await findRecord(matchReference));
-  return order && !['cancelled', 'done'].includes(order.status) ? order.id : null;
+function describeFigure(name, value, language) {
+  const text = name.endsWith('Fen') ? `¥${formatYuan(value, { decimals: 'auto' })}` : value;
+  return `${FIGURE_LABELS[name][language]}${language === 'zh' ? '：' : ': '}${text}`;
+}
+
+/** Returns the programme's name, its marked conditions, the entered figures and the estimate. */
+function describeApplication({ subsidy, facts, answers, language }) {
+  const { conditions, ceilingFen } = evaluateSubsidy(subsidy, facts, answers);
+  const figures = { ...answers?.figures, ceilingFen };
+  const conditionLines = conditions.map(
+    ({ isMet, label }) => `${MARKS_BY_RESULT[isMet]} ${label[language]}`,
+  );
+  const figureLines = [...listFigureNames(subsidy, conditions), 'ceilingFen']
+    .filter((name) => Number.isInteger(figures[name]))
+    .map((name) => describeFigure(name, figures[name], language));
+  return [subsidy.name[language], ...conditionLines, ...figureLines].join('\n');
+}
+
+/** Returns the client's application for `subsidyId` that is under way. Two admins share one. */
+async function findOpenOrder({ clientPath, subsidyId, matchReference }) {
+  const orders = await listRecords(
+    db
+      .collection('ServiceOrder')
+      .where('clientPath', '==', clientPath)
+      .where('subsidyId', '==', subsidyId),
+  );
+  // `subsidyId` is optional on a stored order, so a match may link one that the query misses.
+  const matchOrder = matchReference && (await findMatchOrder(await findRecord(matchReference)));
+  return [matchOrder, ...orders].find(
+    (order) => order && !['cancelled', 'done'].includes(order.status),
+  );
 }
 
 /** Orders the application for a subsidy, and marks a company's match `applied`. */
@@ -53,18 +95,20 @@ export async function applyForSubsidy({ cipher, userId, input }) {
   }
 
   const matchReference = companyId && getMatchReference(companyId, subsidyId);
-  const openOrderId = matchReference && (await findOpenOrderId(matchReference));
-  if (openOrderId) return { orderId: openOrderId };
+  const clientPath = getClientPath({ userId, companyId });
+  const openOrder = await findOpenOrder({ clientPath, subsidyId, matchReference });
+  // A retry with the same `orderId` goes on, since its first call may not have marked the match.
+  if (openOrder && openOrder.id !== orderId) return { orderId: openOrder.id };
 
-  const evaluation = evaluateSubsidy(subsidy, facts, answers);
   await createServiceOrder({
     cipher,
     userId,
     orderId,
     companyId,
+    subsidyId,
     serviceId: SUBSIDY_SERVICE_ID,
     note: subsidy.name[language],
-    answers: { programme: describeApplication(subsidy, evaluation, language) },
+    answers: { programme: describeApplication({ subsidy, facts, answers, language }) },
   });
   if (matchReference) {
     await refreshSubsidyMatches({ userId, input });

@@ -112,6 +112,22 @@ describe('company matches', () => {
   });
 });
 
+test('an application holds the figures of its programme and the estimate', async () => {
+  const admin = await server.createUser({ role: 'admin' });
+  await createCompany(admin);
+  const figures = {
+    insuredHeadcount: 30,
+    layoffCount: 0,
+    premiumFen: 20_000_00,
+    priorityHireCount: 2,
+  };
+  const { orderId } = await applyFor(admin, 'job-retention-refund', { answers: { figures } });
+  const [order] = await admin.call('readRecords', { collection: 'ServiceOrder', ids: [orderId] });
+  expect(order.answers.programme).toContain(
+    '参保人数：30\n去年裁员人数：0\n去年缴纳的失业保险费：¥20,000\n估算最高金额：¥12,000',
+  );
+});
+
 describe('a personal application', () => {
   test('creates an order that holds the self-check', async () => {
     const user = await server.createUser({ profile: { category: 'flexible' } });
@@ -125,6 +141,19 @@ describe('a personal application', () => {
           '毕业生灵活就业社保补贴\n✓ 目前是灵活就业\n✗ 正在自己缴纳社保\n? 高校毕业不满两年',
       },
     });
+  });
+
+  test('returns the open order when it is repeated', async () => {
+    const user = await server.createUser();
+    const firstResult = await applyFor(user, 'startup-grant-shanghai');
+    expect(await applyFor(user, 'startup-grant-shanghai')).toEqual(firstResult);
+  });
+
+  test('creates a new order after a cancellation', async () => {
+    const user = await server.createUser();
+    const { orderId } = await applyFor(user, 'startup-grant-shanghai');
+    await user.call('updateOrder', { orderId, action: 'cancel' });
+    expect(await applyFor(user, 'startup-grant-shanghai')).not.toEqual({ orderId });
   });
 
   test.each(['talent-housing', 'job-expansion-grant'])('is refused for %s', async (subsidyId) => {
