@@ -1,13 +1,25 @@
-import { DELEGATED_INTERVIEW_SERVICE_ID } from '@xincheng/domain';
+import { AppError, DELEGATED_INTERVIEW_SERVICE_ID } from '@xincheng/domain';
 
 import { getCandidateReference, requireJob } from './jobs.js';
 import { createServiceOrder } from '../orders/index.js';
 import { assertAccess } from '../platform/access.js';
-import { getRecord, getTimestamp } from '../platform/documents.js';
+import { findRecord, getRecord, getTimestamp } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 
 // The byte order mark makes Windows and Android viewers read the file as UTF-8.
 const toTextFile = (name, text) => ({ name: `${name}.txt`, bytes: Buffer.from(`\uFEFF${text}`) });
+
+/** A candidate belongs to one order at a time. A retry of `orderId` is not a second delegation. */
+async function assertDelegable(candidate, orderId) {
+  if (!candidate.orderId || candidate.orderId === orderId) return;
+  const order = await findRecord(db.doc(`ServiceOrder/${candidate.orderId}`));
+  if (order && order.status !== 'cancelled') {
+    throw new AppError(
+      'screening_already_delegated',
+      `Candidate ${candidate.id} belongs to order ${order.id}`,
+    );
+  }
+}
 
 /** Orders first-round interviews, with the job description and the resumes in the order's thread. */
 export async function delegateInterviews({ cipher, userId, input }) {
@@ -18,6 +30,7 @@ export async function delegateInterviews({ cipher, userId, input }) {
     references.map(async (reference) => {
       const record = await getRecord(reference);
       assertAccess(record.jobId === jobId, userId, `${reference.path} through job ${jobId}`);
+      await assertDelegable(record, orderId);
       return cipher.decryptRecord(reference.path, record);
     }),
   );

@@ -172,12 +172,12 @@ describe('edits', () => {
 });
 
 describe('delegation', () => {
-  const delegateInterviews = (candidateIds) =>
+  const delegateInterviews = (candidateIds, orderId = `order-${jobId}`) =>
     admin.call('aiScreen', {
       action: 'delegate',
       jobId,
       candidateIds,
-      orderId: `order-${jobId}`,
+      orderId,
       shownPriceFen: null,
     });
 
@@ -189,6 +189,21 @@ describe('delegation', () => {
     const messages = await listRecords(db.collection(`Thread/order_order-${jobId}/Message`));
     const fileNames = messages.flatMap(({ attachment }) => attachment?.name ?? []);
     expect(fileNames).toEqual(['JD-人事专员.txt', '赵晓雯.txt']);
+  });
+
+  test('refuses a candidate who is in another order', async () => {
+    const { id } = await addCandidate();
+    await delegateInterviews([id]);
+    await expect(delegateInterviews([id], `second-${jobId}`)).rejects.toMatchObject({
+      code: 'screening_already_delegated',
+    });
+  });
+
+  test('accepts a candidate whose order was cancelled', async () => {
+    const { id } = await addCandidate();
+    const { result } = await delegateInterviews([id]);
+    await admin.call('updateOrder', { ...result, action: 'cancel' });
+    expect(await delegateInterviews([id], `second-${jobId}`)).toMatchObject({ status: 'ok' });
   });
 
   test('refuses a candidate of another job', async () => {

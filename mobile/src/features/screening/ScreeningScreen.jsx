@@ -8,6 +8,7 @@ import { DelegateSheet } from './DelegateSheet';
 import { JobSummary } from './JobSummary';
 import { IntakeActions, IntakeStatus } from './ResumeIntake';
 import { StageBadge } from './StageBadge';
+import { useIsDelegated } from './use-delegation';
 import { useResumeIntake } from './use-resume-intake';
 import { Button } from '../../components/Button';
 import { ScoreArc } from '../../components/charts/ScoreArc';
@@ -41,6 +42,7 @@ function Ranking({ job }) {
   const { t } = useTranslation();
   const [stage, setStage] = useState('all');
   const [isDelegating, setIsDelegating] = useState(false);
+  const isDelegated = useIsDelegated(job.companyId);
   const intake = useResumeIntake(job);
   const list = useRecords({
     collection: 'Candidate',
@@ -57,7 +59,9 @@ function Ranking({ job }) {
     rank: list.records.findIndex(({ score }) => score === candidate.score) + 1,
   }));
   const shownCandidates = candidates.filter((item) => stage === 'all' || item.stage === stage);
-  const delegableCandidates = candidates.filter((item) => item.stage !== 'rejected');
+  const delegableCandidates = candidates.filter(
+    (item) => item.stage !== 'rejected' && !isDelegated(item),
+  );
   const stageOptions = [
     { value: 'all', label: t('common.all') },
     ...CANDIDATE_STAGES.map((value) => ({ value, label: t(`screening.stages.${value}`) })),

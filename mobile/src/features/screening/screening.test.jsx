@@ -91,3 +91,19 @@ test('delegating opens an order for the selected candidate', async () => {
   await press('委托 1 人');
   expect((await screen.findAllByText('委托筛选与初面'))[0]).toBeOnTheScreen();
 });
+
+test('a candidate is no longer marked as delegated after the order is cancelled', async () => {
+  const jobId = await openJobWithCandidate();
+  const [{ id }] = await readDocuments('Candidate', ['jobId', '==', jobId]);
+  const orderId = `order-${jobId}`;
+  await admin.call('aiScreen', {
+    action: 'delegate',
+    jobId,
+    orderId,
+    candidateIds: [id],
+    shownPriceFen: null,
+  });
+  await screen.findByText('已委托');
+  await admin.call('updateOrder', { orderId, action: 'cancel' });
+  await waitFor(() => expect(screen.queryByText('已委托')).toBeNull());
+});
