@@ -1,10 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
 import { RESUME_BATCH_SIZE } from '@xincheng/domain';
 
 import { HR_JOB } from '../fixtures/career-texts.js';
 
 /** Creates a screening in the company of `admin`. Returns its id. */
 export async function createScreeningJob(admin, fields) {
-  const job = { companyId: admin.companyId, title: '人事专员', jd: HR_JOB, ...fields };
+  const job = {
+    jobId: randomUUID(),
+    companyId: admin.companyId,
+    title: '人事专员',
+    jd: HR_JOB,
+    ...fields,
+  };
   const { result } = await admin.call('aiScreen', { action: 'create', ...job });
   return result.jobId;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import * as texts from '../../../test/fixtures/career-texts.js';
 import { grantAiConsent } from '../../../test/support/ai.js';
 import { addResumes, createScreeningJob } from '../../../test/support/screening.js';
@@ -11,7 +13,12 @@ const ANSWERS = [
 ];
 
 async function seedInterview(user, role, answers) {
-  const { result } = await user.call('aiInterview', { action: 'start', role, jd: texts.JAVA_JOB });
+  const { result } = await user.call('aiInterview', {
+    action: 'start',
+    sessionId: randomUUID(),
+    role,
+    jd: texts.JAVA_JOB,
+  });
   const sessionId = result.id;
   for (const [questionIndex, answer] of answers.entries()) {
     await user.call('aiInterview', { action: 'answer', sessionId, questionIndex, answer });

@@ -17,8 +17,8 @@ const sessionEntries = { sessionId: idSchema, language: languageSchema };
 const requestSchema = v.variant('action', [
   v.object({
     action: v.literal('start'),
+    ...sessionEntries,
     ...interviewSetupSchema.entries,
-    language: languageSchema,
   }),
   v.object({
     action: v.literal('answer'),

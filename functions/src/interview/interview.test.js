@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createServer } from '../../../dev/backend/server.js';
 import { JAVA_JOB } from '../../../test/fixtures/career-texts.js';
 import { grantAiConsent } from '../../../test/support/ai.js';
@@ -13,7 +15,13 @@ const sendAnswer = (sessionId, questionIndex, answer) =>
   user.call('aiInterview', { action: 'answer', sessionId, questionIndex, answer });
 
 async function startSession(fields) {
-  const request = { action: 'start', role: '后端工程师', jd: JAVA_JOB, ...fields };
+  const request = {
+    action: 'start',
+    sessionId: randomUUID(),
+    role: '后端工程师',
+    jd: JAVA_JOB,
+    ...fields,
+  };
   return (await user.call('aiInterview', request)).result;
 }
 
@@ -34,6 +42,17 @@ test('starts with one question about the role', async () => {
     status: 'in_progress',
     qa: [{ q: '【测试模型】请简单介绍自己，并说说为什么想做后端工程师。', a: null }],
   });
+});
+
+test('a repeated start returns the same session', async () => {
+  const session = await startSession();
+  expect(await startSession({ sessionId: session.id })).toEqual(session);
+});
+
+test('refuses to start with the id of another user’s session', async () => {
+  const { id: sessionId } = await startSession();
+  user = await server.createUser();
+  await expect(startSession({ sessionId })).rejects.toMatchObject({ code: 'forbidden' });
 });
 
 test('asks in the language of the app', async () => {

@@ -9,7 +9,7 @@ import {
 import { ASSESSMENT_TASK, QUESTION_TASK } from './tasks.js';
 import { runAiTask } from '../ai/index.js';
 import { requireOwnedRecord } from '../platform/access.js';
-import { getTimestamp, stampDocument } from '../platform/documents.js';
+import { findRecord, getTimestamp, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 import { toStoredFields } from '../platform/owned-record-type.js';
 
@@ -96,13 +96,22 @@ export function createInterviewActions({ cipher, llmClient }) {
     return { status: outcome.status, result };
   }
 
-  async function startSession({ userId, input: { role, jd, language } }) {
-    const reference = db.collection('InterviewSession').doc();
-    const { id, path } = reference;
+  /** Creates the session once per `sessionId`. A repeat of the call continues it. */
+  async function startSession({ userId, input }) {
+    const { sessionId, role, jd } = input;
+    const reference = getSessionReference(sessionId);
     const patch = { role, jd, qa: [], status: 'in_progress', aiStatus: null, answeredCount: 0 };
-    const fields = toStoredFields({ cipher, path, patch, plainFields: PLAIN_FIELDS });
-    await reference.create(stampDocument({ ...fields, ownerId: userId }));
-    return advanceSession({ ...patch, id, ownerId: userId }, language);
+    const fields = toStoredFields({
+      cipher,
+      path: reference.path,
+      patch,
+      plainFields: PLAIN_FIELDS,
+    });
+    await db.runTransaction(async (transaction) => {
+      if (await findRecord(reference, transaction)) return;
+      transaction.create(reference, stampDocument({ ...fields, ownerId: userId }));
+    });
+    return continueSession({ userId, input });
   }
 
   /** Stores the answer before the model call, so that no failure loses it. */

@@ -29,7 +29,12 @@ const HANDLERS_BY_ACTION = {
 const resumeSourceSchema = v.union([v.object({ file: uploadSchema }), pastedResumeSchema]);
 
 const requestSchema = v.variant('action', [
-  v.object({ action: v.literal('create'), companyId: idSchema, ...screeningJobSchema.entries }),
+  v.object({
+    action: v.literal('create'),
+    jobId: idSchema,
+    companyId: idSchema,
+    ...screeningJobSchema.entries,
+  }),
   v.object({
     action: v.literal('add'),
     jobId: idSchema,

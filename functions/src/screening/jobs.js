@@ -1,5 +1,5 @@
-import { requireCompanyAdmin } from '../platform/access.js';
-import { getRecord, stampDocument } from '../platform/documents.js';
+import { assertAccess, requireCompanyAdmin } from '../platform/access.js';
+import { findRecord, getRecord, stampDocument } from '../platform/documents.js';
 import { db } from '../platform/firebase.js';
 import { findProtectedDetails, parseJob } from '../resume/index.js';
 
@@ -15,15 +15,26 @@ export async function requireJob({ cipher, userId, jobId }) {
   return cipher.decryptRecord(reference.path, record);
 }
 
-/** Stores the job with its parsed `requirements`, so that all its candidates meet the same ones. */
-export async function createJob({ cipher, userId, input: { companyId, title, jd } }) {
+/**
+ * Stores the job once per `jobId`, with its parsed `requirements`, so that all its candidates meet
+ * the same ones.
+ */
+export async function createJob({ cipher, userId, input: { jobId, companyId, title, jd } }) {
   await requireCompanyAdmin(userId, companyId);
-  const reference = db.collection('ScreeningJob').doc();
+  const reference = getJobReference(jobId);
   const encrypted = cipher.encryptFields(reference.path, {
     jd,
     requirements: parseJob(jd),
     ignoredRequirements: findProtectedDetails(jd),
   });
-  await reference.create(stampDocument({ companyId, title, candidateCount: 0, encrypted }));
-  return { status: 'ok', result: { jobId: reference.id } };
+  await db.runTransaction(async (transaction) => {
+    const storedJob = await findRecord(reference, transaction);
+    assertAccess(!storedJob || storedJob.companyId === companyId, userId, reference.path);
+    if (storedJob) return;
+    transaction.create(
+      reference,
+      stampDocument({ companyId, title, candidateCount: 0, encrypted }),
+    );
+  });
+  return { status: 'ok', result: { jobId } };
 }

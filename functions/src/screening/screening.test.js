@@ -171,6 +171,12 @@ describe('edits', () => {
   });
 });
 
+test('a repeated create keeps the job and its candidates', async () => {
+  await addCandidate();
+  await createScreeningJob(admin, { jobId });
+  expect(await readJob()).toMatchObject({ id: jobId, candidateCount: 1 });
+});
+
 describe('delegation', () => {
   const delegateInterviews = (candidateIds, orderId = `order-${jobId}`) =>
     admin.call('aiScreen', {

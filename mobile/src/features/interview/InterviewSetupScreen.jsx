@@ -1,4 +1,5 @@
 import { interviewSetupSchema } from '@xincheng/domain';
+import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -36,9 +37,13 @@ export function InterviewSetupScreen({ navigation, route }) {
 
   const openSession = ({ result }) =>
     leaveScreen(() => navigation.replace('Interview', { sessionId: result.id }));
-  const startInterview = form.submitWith((values) =>
-    interview.startRequest({ action: 'start', ...values }, { onSuccess: openSession }),
-  );
+  const startInterview = form.submitWith(({ role, jd }) => {
+    // A retry keeps its id, so that a lost reply creates no second session.
+    const lastInput = interview.variables;
+    const isRetry = lastInput?.role === role && lastInput.jd === jd;
+    const sessionId = isRetry ? lastInput.sessionId : randomUUID();
+    interview.startRequest({ action: 'start', sessionId, role, jd }, { onSuccess: openSession });
+  });
 
   return (
     <Page

@@ -16,6 +16,7 @@ async function resumeSession(answerCount) {
   const user = await grantAiConsent(await createUser());
   const { result } = await user.call('aiInterview', {
     action: 'start',
+    sessionId: `session-${user.id}`,
     role: '后端',
     jd: JAVA_JOB,
   });

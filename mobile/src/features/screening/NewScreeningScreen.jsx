@@ -1,4 +1,5 @@
 import { screeningJobSchema } from '@xincheng/domain';
+import { randomUUID } from 'expo-crypto';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
@@ -20,12 +21,16 @@ export function NewScreeningScreen({ navigation, route: { params } }) {
   const creation = useCallableMutation('aiScreen');
 
   const openJob = ({ result }) => leaveScreen(() => navigation.replace('Screening', result));
-  const createJob = form.submitWith((values) =>
+  const createJob = form.submitWith(({ title, jd }) => {
+    // A retry keeps its id, so that a lost reply creates no second job.
+    const lastInput = creation.variables;
+    const isRetry = lastInput?.title === title && lastInput.jd === jd;
+    const jobId = isRetry ? lastInput.jobId : randomUUID();
     creation.mutate(
-      { action: 'create', companyId: params.companyId, ...values },
+      { action: 'create', jobId, companyId: params.companyId, title, jd },
       { onSuccess: openJob },
-    ),
-  );
+    );
+  });
 
   return (
     <Page
