@@ -77,6 +77,12 @@ export async function captureResumeStudio(driver, { server }) {
   await driver.capture('resume-rewrite');
   await driver.press('编辑');
   await driver.capture('resume-rewrite-edit');
+  await driver.press('返回');
+  await driver.press('修改原文');
+  await driver.type('职位描述', texts.HR_JOB);
+  await driver.press('返回');
+  await driver.press('AI 改写');
+  await driver.capture('resume-rewrite-outdated');
 }
 
 export async function captureScreening(driver, { server }) {
