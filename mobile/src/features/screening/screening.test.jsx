@@ -51,6 +51,17 @@ test('ranks the readable files and names the cause for the others', async () => 
   expect(screen.getByText(/作品集.pdf：文件超过 5 MB.*扫描.pdf：这是扫描件/s)).toBeOnTheScreen();
 });
 
+test('an upload without AI consent offers the review and opens no sheet', async () => {
+  await admin.call('setAiConsent', { isGranted: false });
+  services.files.pickFiles.mockResolvedValue([
+    createPickedFile('a.pdf', await createPdf([HR_RESUMES[1]])),
+  ]);
+  await openRoute('Screening', { jobId: await createScreeningJob(admin) });
+  await press('导入简历');
+  await screen.findByText('1 份简历已评分，还没有 AI 点评');
+  expect(screen.queryByText('使用 AI 功能前')).toBeNull();
+});
+
 test('adds a pasted resume', async () => {
   await openJobWithCandidate();
   await press('粘贴简历');
@@ -79,4 +90,20 @@ test('delegating opens an order for the selected candidate', async () => {
   await press('赵晓雯', 'checkbox');
   await press('委托 1 人');
   expect((await screen.findAllByText('委托筛选与初面'))[0]).toBeOnTheScreen();
+});
+
+test('a candidate is no longer marked as delegated after the order is cancelled', async () => {
+  const jobId = await openJobWithCandidate();
+  const [{ id }] = await readDocuments('Candidate', ['jobId', '==', jobId]);
+  const orderId = `order-${jobId}`;
+  await admin.call('aiScreen', {
+    action: 'delegate',
+    jobId,
+    orderId,
+    candidateIds: [id],
+    shownPriceFen: null,
+  });
+  await screen.findByText('已委托');
+  await admin.call('updateOrder', { orderId, action: 'cancel' });
+  await waitFor(() => expect(screen.queryByText('已委托')).toBeNull());
 });
