@@ -30,7 +30,7 @@ export async function captureEmployeeHome(driver, { accounts }) {
 
 export async function captureAdminHome(driver, { accounts }) {
   await driver.signIn(accounts.admin);
-  await driver.waitForText('你哪一天退休');
+  await driver.waitForText('企业可用余额');
   await driver.capture('home-admin');
   await driver.open('Enterprise');
   await driver.capture('home-hub-enterprise-admin');
@@ -41,4 +41,10 @@ export async function captureAdminHome(driver, { accounts }) {
 export async function captureFreelancerHome(driver, { accounts }) {
   await driver.signIn(accounts.freelancer);
   await driver.capture('home-freelancer');
+}
+
+export async function captureNewAdminHome(driver, { server }) {
+  await driver.signIn(await server.createUser({ role: 'admin' }));
+  await driver.waitForText('创建企业');
+  await driver.capture('home-new-admin');
 }

@@ -4,7 +4,9 @@ import { fundCompany, joinWallet, partner } from '../../../test/support/wallet.j
 
 export async function captureStaffQueue(driver, { accounts, orderIds }) {
   await driver.signIn(accounts.adviser);
-  await driver.open('Queue');
+  await driver.waitForText('条对话等你回复');
+  await driver.capture('home-adviser');
+  await driver.press('打开工作台');
   await driver.waitForText('薪酬核算与个税申报');
   await driver.capture('staff-queue');
   await driver.open('Order', { orderId: orderIds.admin });
@@ -37,8 +39,6 @@ export async function captureStaffFunds(driver, { server, accounts: { adviser } 
   });
 
   await driver.signIn(adviser);
-  await driver.open('StaffTools');
-  await driver.capture('staff-tools');
   await driver.press('企业资金');
   await driver.waitForText('远帆物流');
   await driver.capture('staff-companies');

@@ -1,9 +1,9 @@
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { HeroCard } from './HeroCard';
 
-/** The card above an AI tool's history. `action` holds the props of its Button. */
-export function ToolHero({ label, title, caption, action }) {
+/** A HeroCard that says what a screen is for. `action` holds the props of its Button. */
+export function IntroCard({ label, title, caption, action }) {
   return (
     <HeroCard label={label} caption={caption} footer={<Button variant="onHero" {...action} />}>
       <AppText variant="title" tone="onHero">

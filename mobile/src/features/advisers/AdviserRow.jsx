@@ -13,7 +13,6 @@ import {
 import { CountBadge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/SurfaceCard';
-import { useProfile } from '../../data/use-profile';
 import { useOpenRoute } from '../../navigation/routes';
 
 /** The card of the user's adviser, with a line of `thread` and `unreadCount`. */
@@ -55,7 +54,8 @@ export function QueueCard() {
   );
 }
 
-function UnreadCard() {
+/** Home's card: the adviser, the latest unread message and the unread count of all threads. */
+export function AdviserRow() {
   const openRoute = useOpenRoute();
   const openThread = useOpenThread();
   const userThread = useUserThread();
@@ -68,9 +68,4 @@ function UnreadCard() {
       onPress={() => (unreadThreads.length > 1 ? openRoute('Messages') : openThread(thread))}
     />
   );
-}
-
-/** Home's card: the adviser, the latest unread message and the unread count of all threads. */
-export function AdviserRow() {
-  return useProfile().role === 'adviser' ? <QueueCard /> : <UnreadCard />;
 }

@@ -6,7 +6,6 @@ import zh from './locales/zh.json';
 
 export { AiLabel, AiProgress, AiStatusNotice } from './AiStatus';
 export { DOCUMENT_MIME_TYPES, DocumentTextField } from './DocumentTextField';
-export { ToolHero } from './ToolHero';
 export { useAiConsent, useAiMutation } from './use-ai-consent';
 
 export const aiFeature = {

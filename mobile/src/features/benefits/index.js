@@ -19,6 +19,7 @@ import { TOP_UP_RETURN_PATH } from './use-top-up';
 export { BenefitsHubScreen } from './BenefitsHubScreen';
 export { CompanyFundsPanel } from './CompanyFundsPanel';
 export { EmployeeBenefitsPanel } from './EmployeeBenefitsPanel';
+export { FundsCard } from './FundsCard';
 
 const routes = [
   {

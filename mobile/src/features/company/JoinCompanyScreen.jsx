@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveWhenJoined } from './use-leave-when-joined';
 import { Button } from '../../components/Button';
 import { BoundField, useSchemaForm } from '../../components/fields/form';
-import { TextField } from '../../components/fields/TextField';
+import { InviteCodeField } from '../../components/fields/InviteCodeField';
+import { ListRow } from '../../components/ListRow';
 import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { EmptyView } from '../../components/QueryView';
+import { SurfaceCard } from '../../components/SurfaceCard';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useCallableMutation } from '../../data/use-callable';
 
@@ -32,22 +33,23 @@ export function JoinCompanyScreen() {
   );
   return (
     <Page footer={footer}>
-      <EmptyView
-        icon={KeyRound}
-        hue="teal"
-        title={t('company.join.heading')}
-        message={t('company.join.message')}
-      />
-      <BoundField
-        form={form}
-        name="code"
-        as={TextField}
-        label={t('company.join.code')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={submitCode}
-      />
+      <SurfaceCard isCompact>
+        <ListRow
+          icon={KeyRound}
+          hue="teal"
+          title={t('company.join.heading')}
+          subtitle={t('company.join.message')}
+          subtitleLineCount={3}
+        />
+        <BoundField
+          form={form}
+          name="code"
+          as={InviteCodeField}
+          label={t('company.join.code')}
+          enterKeyHint="go"
+          onSubmitEditing={submitCode}
+        />
+      </SurfaceCard>
       <Footnote>{t('company.join.footnote')}</Footnote>
       {discardSheet}
     </Page>

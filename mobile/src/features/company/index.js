@@ -7,6 +7,9 @@ import { JoinCompanyScreen } from './JoinCompanyScreen';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 
+export { CompanyChoices } from './CompanyChoices';
+export { CompanyFeatureList } from './CompanyFeatureList';
+export { CompanyIntroCard } from './CompanyIntroCard';
 export { CompanyGate } from './CompanyGate';
 export { CopyInvitationButton } from './CopyInvitationButton';
 export { useCompany } from './use-company';

@@ -13,8 +13,13 @@ import { RowGroup } from '../../components/SurfaceCard';
 import { TileRow } from '../../components/TileRow';
 import { useProfile } from '../../data/use-profile';
 import { useOpenRoute, useRoutes } from '../../navigation/routes';
-import { RouteRow } from '../../navigation/SectionRows';
+import { RouteRow, SectionRows } from '../../navigation/SectionRows';
 import { SECTIONS } from '../../navigation/sections';
+import { QueueHero } from '../staff';
+import { WorkspaceHero } from '../workspace';
+
+// The main card of a user without a wallet. With one, what the card would show becomes a row.
+const HEROES_BY_ROLE = { individual: RetirementHero, admin: WorkspaceHero, adviser: QueueHero };
 
 function getTimeOfDay() {
   const hour = new Date().getHours();
@@ -45,9 +50,10 @@ function HomeHeader() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  // Without a wallet, the main card already shows the retirement countdown.
+  const { role } = useProfile();
   const hasWallet = useWallets().records.length > 0;
   const workspaceRoute = useRoutes().find((route) => route.name === 'Workspace');
+  const RoleHero = HEROES_BY_ROLE[role];
   const tiles = SECTIONS.map(({ id, hubName, icon, hue }) => ({
     label: t(`home.tiles.${id}`),
     icon,
@@ -56,15 +62,16 @@ export function HomeScreen() {
   }));
   return (
     <Page header={<HomeHeader />}>
-      <WalletHero fallback={<RetirementHero />} />
+      <WalletHero fallback={<RoleHero />} />
       <TileRow tiles={tiles} />
-      {workspaceRoute && (
+      {hasWallet && workspaceRoute && (
         <RowGroup>
           <RouteRow route={workspaceRoute} />
         </RowGroup>
       )}
-      <CalculatorSummary hasRetirementRow={hasWallet} />
-      <AdviserRow />
+      <SectionRows section="staff" />
+      <CalculatorSummary hasRetirementRow={hasWallet || role !== 'individual'} />
+      {role !== 'adviser' && <AdviserRow />}
     </Page>
   );
 }

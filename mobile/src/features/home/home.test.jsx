@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createUser, launchApp, press, typeText } from '../../../../test/support/app';
+import { createCompany } from '../../../../test/support/company';
 
 async function pressCityChip(coordinates) {
   const { location } = await launchApp({ user: await createUser() });
@@ -49,4 +50,17 @@ test('a freelancer gets the labor fee calculator instead of a payslip', async ()
   await launchApp({ user: await createUser({ profile: { category: 'flexible' } }) });
   await press(/劳务报酬/);
   expect(await screen.findByLabelText('税前报酬')).toBeOnTheScreen();
+});
+
+test('a new admin is led to create a company', async () => {
+  await launchApp({ user: await createUser({ role: 'admin' }) });
+  await press('创建企业');
+  expect(await screen.findByLabelText('统一社会信用代码')).toBeOnTheScreen();
+});
+
+test('an admin sees the company’s funds', async () => {
+  const user = await createUser({ role: 'admin' });
+  await createCompany(user, { name: '远帆物流' });
+  await launchApp({ user });
+  expect(await screen.findByText('远帆物流 · 在职 0 人')).toBeOnTheScreen();
 });

@@ -1,17 +1,24 @@
 import House from 'lucide-react-native/icons/house';
 
 import { HomeScreen } from './HomeScreen';
-import { HubScreen } from './HubScreen';
+import { AidHubScreen, CareerHubScreen, EnterpriseHubScreen } from './HubScreens';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { SECTIONS } from '../../navigation/sections';
 import { BenefitsHubScreen } from '../benefits';
 
 // The calculators' hub is a root screen of its own feature.
-const hubRoutes = SECTIONS.filter((section) => section.id !== 'insurance').map((section) => ({
-  name: section.hubName,
-  component: section.id === 'benefits' ? BenefitsHubScreen : HubScreen,
-  titleKey: `sections.${section.id}`,
+const HUB_SCREENS = {
+  career: CareerHubScreen,
+  aid: AidHubScreen,
+  enterprise: EnterpriseHubScreen,
+  benefits: BenefitsHubScreen,
+};
+
+const hubRoutes = SECTIONS.filter(({ id }) => id in HUB_SCREENS).map(({ id, hubName }) => ({
+  name: hubName,
+  component: HUB_SCREENS[id],
+  titleKey: `sections.${id}`,
 }));
 
 export const homeFeature = {

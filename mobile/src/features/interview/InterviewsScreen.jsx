@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { InterviewRow } from './InterviewRow';
 import { useInterviewSessions } from './use-interview-sessions';
+import { IntroCard } from '../../components/IntroCard';
 import { ListPage } from '../../components/ListPage';
 import { SectionHeading } from '../../components/SurfaceCard';
 import { useOpenRoute } from '../../navigation/routes';
-import { ToolHero } from '../ai';
 
 export function InterviewsScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function InterviewsScreen() {
         message: t('interview.list.emptyMessage'),
       }}
     >
-      <ToolHero
+      <IntroCard
         label={t('interview.hero.label')}
         title={t('interview.hero.title')}
         caption={t('interview.hero.caption')}

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { ScoreArc } from '../../components/charts/ScoreArc';
 import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
@@ -12,6 +11,8 @@ import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
 import { CompanyGate } from '../company';
 import { RISK_STYLES, RiskBadge } from './RiskBadge';
+import { IntroCard } from '../../components/IntroCard';
+import { SectionHeading } from '../../components/SurfaceCard';
 
 function PartnerRow({ check }) {
   const { t } = useTranslation();
@@ -47,14 +48,19 @@ function PartnerList({ companyId }) {
         title: t('partners.empty.title'),
         message: t('partners.empty.message'),
       }}
-      footer={
-        <Button
-          icon={Plus}
-          label={t('partners.add')}
-          onPress={() => openRoute('NewPartnerCheck')}
-        />
-      }
-    />
+    >
+      <IntroCard
+        label={t('partners.intro.label')}
+        title={t('partners.intro.title')}
+        caption={t('partners.intro.caption')}
+        action={{
+          label: t('partners.add'),
+          icon: Plus,
+          onPress: () => openRoute('NewPartnerCheck'),
+        }}
+      />
+      <SectionHeading title={t('partners.history')} />
+    </ListPage>
   );
 }
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ResumeRow } from './ResumeRow';
 import { useResumes } from './use-resumes';
+import { IntroCard } from '../../components/IntroCard';
 import { ListPage } from '../../components/ListPage';
 import { SectionHeading } from '../../components/SurfaceCard';
 import { useOpenRoute } from '../../navigation/routes';
-import { ToolHero } from '../ai';
 
 export function ResumesScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function ResumesScreen() {
         message: t('resume.list.emptyMessage'),
       }}
     >
-      <ToolHero
+      <IntroCard
         label={t('resume.hero.label')}
         title={t('resume.hero.title')}
         caption={t('resume.hero.caption')}

@@ -3,13 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
 
+import { IntroCard } from '../../components/IntroCard';
 import { ListPage } from '../../components/ListPage';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SurfaceCard';
 import { useRecords } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
 import { useOpenRoute } from '../../navigation/routes';
-import { ToolHero } from '../ai';
 import { CompanyGate } from '../company';
 
 function ScreeningList({ companyId }) {
@@ -42,7 +42,7 @@ function ScreeningList({ companyId }) {
         message: t('screening.list.emptyMessage'),
       }}
     >
-      <ToolHero
+      <IntroCard
         label={t('screening.hero.label')}
         title={t('screening.hero.title')}
         caption={t('screening.fairness')}

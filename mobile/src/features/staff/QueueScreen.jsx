@@ -1,17 +1,14 @@
 import { ORDER_STATUSES, toQueueSearchTerm } from '@xincheng/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QUEUE_VIEWS, useQueue } from './use-queue';
-import { IconButton } from '../../components/Button';
 import { ChipFilter } from '../../components/Chip';
 import { SearchField, useDebouncedValue } from '../../components/fields/SearchField';
 import { ListPage } from '../../components/ListPage';
-import { useOpenRoute } from '../../navigation/routes';
 import { ThreadRow } from '../advisers';
 
 const EMPTY_ICONS = { search: SearchX, awaiting: CheckCheck, other: Inbox };
@@ -23,7 +20,6 @@ function getEmptyKind(view, searchTerm) {
 
 export function QueueScreen() {
   const { t } = useTranslation();
-  const openRoute = useOpenRoute();
   const [view, setView] = useState('awaiting');
   const [searchText, setSearchText] = useState('');
   const searchTerm = toQueueSearchTerm(useDebouncedValue(searchText));
@@ -37,13 +33,6 @@ export function QueueScreen() {
   }));
   return (
     <ListPage
-      action={
-        <IconButton
-          icon={LayoutGrid}
-          label={t('staff.tools')}
-          onPress={() => openRoute('StaffTools')}
-        />
-      }
       list={queue}
       renderRow={(thread) => <ThreadRow thread={thread} timestamp={thread.queuedAt} />}
       empty={{

@@ -6,8 +6,9 @@ import { ClientWalletScreen } from './ClientWalletScreen';
 import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { QueueScreen } from './QueueScreen';
-import { StaffToolsScreen } from './StaffToolsScreen';
 import { useAwaitingCount } from './use-queue';
+
+export { QueueHero } from './QueueHero';
 
 export const staffFeature = {
   translations: { zh, en },
@@ -19,7 +20,6 @@ export const staffFeature = {
       icon: Inbox,
       tab: { order: 3, labelKey: 'staff.queue.tab', useBadgeCount: useAwaitingCount },
     },
-    { name: 'StaffTools', component: StaffToolsScreen, titleKey: 'staff.tools' },
     {
       name: 'ClientCompanies',
       component: ClientCompaniesScreen,

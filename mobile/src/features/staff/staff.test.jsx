@@ -57,7 +57,7 @@ describe('the queue', () => {
   test.each([
     ['全部', ['客户丙', '客户甲', '客户乙']],
     ['已报价', ['客户丙']],
-  ])('filters by %s, the newest first', async (label, expectedNames) => {
+  ])('filters by %s', async (label, expectedNames) => {
     await press(label);
     await expectClients(expectedNames);
   });
@@ -66,6 +66,14 @@ describe('the queue', () => {
     await typeText('搜索客户、服务或订单号', '落户');
     await expectClients(['客户丙']);
   });
+});
+
+test('Home counts the threads that await a reply', async () => {
+  const adviser = await createUser();
+  const client = await createClient(adviser, '客户戊');
+  await sendMessage(client, `user_${client.id}`, { text: '在吗' });
+  await launchApp({ user: adviser });
+  expect(await screen.findByText(/^\d+ 条对话等你回复$/)).toBeOnTheScreen();
 });
 
 test('a reply takes the thread out of the queue', async () => {
@@ -101,8 +109,6 @@ describe('an assigned company’s funds', () => {
 
   async function openFunds() {
     await launchApp({ user: adviser });
-    await openRoute('Queue');
-    await press('顾问工具');
     await press(/企业资金/);
     await press('远帆物流');
   }

@@ -5,6 +5,8 @@ import { useRecords } from '../../data/use-records';
 
 export const QUEUE_VIEWS = ['awaiting', 'all', ...ORDER_STATUSES];
 
+const HISTORY_VIEWS = ['all', 'done', 'cancelled'];
+
 function listQueueFilters({ view, searchTerm }) {
   if (searchTerm) return [['searchTerms', 'array-contains', searchTerm]];
   if (view === 'awaiting') return [['isAwaitingReply', '==', true]];
@@ -12,12 +14,12 @@ function listQueueFilters({ view, searchTerm }) {
 }
 
 /**
- * Reads the adviser's threads in `view`, or all that match `searchTerm`. The `awaiting` view starts
- * with the longest waiting, and any other selection with the newest.
+ * Reads the adviser's threads in `view`, or all that match `searchTerm`. Open work starts with the
+ * longest waiting thread; a selection that holds finished threads starts with the newest.
  */
 export function useQueue({ view, searchTerm }) {
   const { userId } = useSession();
-  const isOldestFirst = view === 'awaiting' && !searchTerm;
+  const isOldestFirst = !searchTerm && !HISTORY_VIEWS.includes(view);
   return useRecords({
     collection: 'Thread',
     filters: [['advisorId', '==', userId], ...listQueueFilters({ view, searchTerm })],

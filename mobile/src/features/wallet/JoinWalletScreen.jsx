@@ -2,11 +2,12 @@ import { joinWalletSchema } from '@xincheng/domain';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
-import { IconHeading } from './IconHeading';
 import { useSelectedWalletId } from './use-wallets';
 import { Button } from '../../components/Button';
 import { BoundField, useSchemaForm } from '../../components/fields/form';
+import { InviteCodeField } from '../../components/fields/InviteCodeField';
 import { TextField } from '../../components/fields/TextField';
+import { ListRow } from '../../components/ListRow';
 import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useSnackbar } from '../../components/Snackbar';
@@ -14,9 +15,6 @@ import { SurfaceCard } from '../../components/SurfaceCard';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useCallableMutation } from '../../data/use-callable';
 import { useOpenRoute } from '../../navigation/routes';
-
-// Both values can hold letters, so neither field takes a number pad.
-const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' };
 
 export function JoinWalletScreen() {
   const { t } = useTranslation();
@@ -46,19 +44,19 @@ export function JoinWalletScreen() {
         </>
       }
     >
-      <IconHeading
-        icon={Ticket}
-        title={t('wallet.join.heading')}
-        message={t('wallet.join.message')}
-      />
-      <SurfaceCard>
+      <SurfaceCard isCompact>
+        <ListRow
+          icon={Ticket}
+          title={t('wallet.join.heading')}
+          subtitle={t('wallet.join.message')}
+          subtitleLineCount={3}
+        />
         <BoundField
           form={form}
           name="code"
-          as={TextField}
+          as={InviteCodeField}
           label={t('wallet.join.code')}
           placeholder={t('wallet.join.codePlaceholder')}
-          {...CODE_INPUT_PROPS}
         />
         <BoundField
           form={form}
@@ -67,7 +65,10 @@ export function JoinWalletScreen() {
           label={t('wallet.join.idLast4')}
           hint={t('wallet.join.idLast4Hint')}
           maxLength={4}
-          {...CODE_INPUT_PROPS}
+          // The last character can be an X, which a number pad lacks.
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
         />
       </SurfaceCard>
       <Footnote>{t('wallet.introduction.noCode')}</Footnote>

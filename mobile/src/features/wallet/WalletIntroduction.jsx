@@ -5,9 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
+import { IntroCard } from '../../components/IntroCard';
 import { ListRow } from '../../components/ListRow';
 import { Footnote } from '../../components/Notice';
 import { RowGroup } from '../../components/SurfaceCard';
@@ -27,22 +25,16 @@ export function WalletIntroduction() {
   const { role } = useProfile();
   return (
     <>
-      <HeroCard
+      <IntroCard
         label={t('wallet.introduction.label')}
+        title={t('wallet.introduction.title')}
         caption={t('wallet.introduction.message')}
-        footer={
-          <Button
-            label={t('wallet.introduction.join')}
-            icon={Ticket}
-            variant="onHero"
-            onPress={() => openRoute('JoinWallet')}
-          />
-        }
-      >
-        <AppText variant="title" tone="onHero">
-          {t('wallet.introduction.title')}
-        </AppText>
-      </HeroCard>
+        action={{
+          label: t('wallet.introduction.join'),
+          icon: Ticket,
+          onPress: () => openRoute('JoinWallet'),
+        }}
+      />
       {role === 'admin' && (
         <RowGroup>
           <ListRow

@@ -43,6 +43,16 @@ test('a wrong invite code is refused and stays in its field', async () => {
   expect(screen.getByDisplayValue('ABCDE-FGHJK')).toBeOnTheScreen();
 });
 
+test('a pasted invitation becomes its code', async () => {
+  await launchApp({ user: await createUser() });
+  await openRoute('JoinWallet');
+  await typeText(
+    '邀请码',
+    '云杉科技邀请你开通福利钱包，输入邀请码 ABCDE-FGHJK 和身份证后四位即可。',
+  );
+  expect(screen.getByDisplayValue('ABCDE-FGHJK')).toBeOnTheScreen();
+});
+
 test('Home shows the live balance and the last grant', async () => {
   const { grant } = await openWallet();
   await openRoute('Home');

@@ -4,6 +4,8 @@ import en from './locales/en.json';
 import zh from './locales/zh.json';
 import { WorkspaceScreen } from './WorkspaceScreen';
 
+export { WorkspaceHero } from './WorkspaceHero';
+
 export const workspaceFeature = {
   translations: { zh, en },
   routes: [
