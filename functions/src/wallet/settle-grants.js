@@ -8,6 +8,8 @@ import { db } from '../platform/firebase.js';
 
 /** Grants in one request to the partner and in one transaction. */
 const CHUNK_SIZE = 100;
+// Chunks share only documents that they increment without reading, so they wait only to commit.
+const CONCURRENT_CHUNK_COUNT = 3;
 
 function confirmGrant(transaction, { grant, wallet, now }) {
   const { companyId, companyName, employeeName } = grant;
@@ -68,21 +70,31 @@ function applyDecisions({ getNow }, chunk, decisions) {
   });
 }
 
+async function settleChunk(context, chunk) {
+  const { decisions } = await context.paymentPartner.issueGrants({
+    companyId: chunk[0].companyId,
+    grants: chunk.map(({ id, employeeId, amountFen }) => ({
+      grantId: id,
+      walletId: employeeId,
+      amountFen,
+    })),
+  });
+  await applyDecisions(context, chunk, decisions);
+}
+
 /**
  * Issues the batch's pending grants and applies the partner's decisions. It is safe to repeat: the
- * partner keeps its first decision on a grant id. Throws at the first chunk that gets no answer.
+ * partner keeps its first decision on a grant id. When a chunk fails, the chunks under way finish
+ * and its error is thrown.
  */
 export async function settleBatch(context, batchId) {
   const query = grants.where('batchId', '==', batchId).where('status', '==', 'pending');
-  for (const chunk of splitIntoChunks(await listRecords(query), CHUNK_SIZE)) {
-    const { decisions } = await context.paymentPartner.issueGrants({
-      companyId: chunk[0].companyId,
-      grants: chunk.map(({ id, employeeId, amountFen }) => ({
-        grantId: id,
-        walletId: employeeId,
-        amountFen,
-      })),
-    });
-    await applyDecisions(context, chunk, decisions);
+  const chunks = splitIntoChunks(await listRecords(query), CHUNK_SIZE);
+  for (const concurrentChunks of splitIntoChunks(chunks, CONCURRENT_CHUNK_COUNT)) {
+    const results = await Promise.allSettled(
+      concurrentChunks.map((chunk) => settleChunk(context, chunk)),
+    );
+    const failure = results.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
   }
 }
