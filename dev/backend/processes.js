@@ -35,8 +35,10 @@ export async function findFreePorts() {
 /** Runs a command to its end with the terminal attached. Returns its exit code. */
 export async function runCommand(command, commandArguments, options) {
   const child = spawn(command, commandArguments, { stdio: 'inherit', ...options });
-  process.once('exit', () => child.kill());
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
   const [exitCode] = await once(child, 'exit');
+  process.off('exit', killChild);
   return exitCode ?? 1;
 }
 
