@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatAmount } from '../../components/AmountText';
@@ -11,30 +9,24 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DetailPanel, DetailRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useCallableMutation } from '../../data/use-callable';
-
-const getTargetId = ({ batchId, grantId }) => grantId ?? batchId;
+import { useRequestIds } from '../../data/use-request-ids';
 
 /** Resends the `count` failed grants of `target` (`{ batchId, grantId }`) and opens the new batch. */
 export function ResendSheet({ isOpen, target, count, amountFen, onClose, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatAmount = useFormatAmount();
-  // A retry after a lost answer keeps its target's id, and so finds the batch that it created.
-  const requestIdsByTarget = useRef({});
+  const { getRequestId, clearRequestId } = useRequestIds();
   const resend = useCallableMutation('resendGrants', {
-    onSuccess({ batchId }, input) {
-      delete requestIdsByTarget.current[getTargetId(input)];
+    onSuccess({ batchId }, { requestId, ...sentTarget }) {
+      clearRequestId(sentTarget);
       onClose();
       navigation.push('GrantBatch', { batchId });
     },
   });
   const amount = formatAmount(amountFen, { isMaskable: false });
 
-  function resendGrants() {
-    const targetId = getTargetId(target);
-    requestIdsByTarget.current[targetId] ??= randomUUID();
-    resend.mutate({ ...target, requestId: requestIdsByTarget.current[targetId] });
-  }
+  const resendGrants = () => resend.mutate({ ...target, requestId: getRequestId(target) });
 
   function closeSheet() {
     resend.reset();

@@ -1,5 +1,4 @@
 import { interviewSetupSchema } from '@xincheng/domain';
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { ErrorNotice, Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useDiscardGuard } from '../../components/use-discard-guard';
+import { useRequestIds } from '../../data/use-request-ids';
 import { DocumentTextField, useAiMutation } from '../ai';
 
 const COMMON_ROLES = ['product', 'backend', 'operations', 'analyst', 'sales', 'finance', 'people'];
@@ -34,14 +34,12 @@ export function InterviewSetupScreen({ navigation, route }) {
   const form = useSchemaForm(interviewSetupSchema, { role: '', jd: '', ...route.params });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const interview = useAiMutation('aiInterview');
+  const { getRequestId } = useRequestIds();
 
   const openSession = ({ result }) =>
     leaveScreen(() => navigation.replace('Interview', { sessionId: result.id }));
   const startInterview = form.submitWith(({ role, jd }) => {
-    // A retry keeps its id, so that a lost reply creates no second session.
-    const lastInput = interview.variables;
-    const isRetry = lastInput?.role === role && lastInput.jd === jd;
-    const sessionId = isRetry ? lastInput.sessionId : randomUUID();
+    const sessionId = getRequestId({ role, jd });
     interview.startRequest({ action: 'start', sessionId, role, jd }, { onSuccess: openSession });
   });
 

@@ -1,5 +1,4 @@
 import { screeningJobSchema } from '@xincheng/domain';
-import { randomUUID } from 'expo-crypto';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { StepDots } from '../../components/StepDots';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useCallableMutation } from '../../data/use-callable';
+import { useRequestIds } from '../../data/use-request-ids';
 import { DocumentTextField } from '../ai';
 
 export function NewScreeningScreen({ navigation, route: { params } }) {
@@ -19,13 +19,11 @@ export function NewScreeningScreen({ navigation, route: { params } }) {
   const form = useSchemaForm(screeningJobSchema, { title: '', jd: '' });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const creation = useCallableMutation('aiScreen');
+  const { getRequestId } = useRequestIds();
 
   const openJob = ({ result }) => leaveScreen(() => navigation.replace('Screening', result));
   const createJob = form.submitWith(({ title, jd }) => {
-    // A retry keeps its id, so that a lost reply creates no second job.
-    const lastInput = creation.variables;
-    const isRetry = lastInput?.title === title && lastInput.jd === jd;
-    const jobId = isRetry ? lastInput.jobId : randomUUID();
+    const jobId = getRequestId({ title, jd });
     creation.mutate(
       { action: 'create', jobId, companyId: params.companyId, title, jd },
       { onSuccess: openJob },
