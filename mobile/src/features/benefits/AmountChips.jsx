@@ -1,12 +1,12 @@
-import { useFormatAmount } from '../../components/AmountText';
+import { useFormatPrice } from '../../components/AmountText';
 import { ChipFilter } from '../../components/Chip';
 
 /** Usual amounts that fill an amount field with one press. */
 export function AmountChips({ amountsFen, value, onChange }) {
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const options = amountsFen.map((amountFen) => ({
     value: amountFen,
-    label: formatAmount(amountFen, { decimals: 'auto', isMaskable: false }),
+    label: formatPrice(amountFen),
   }));
   return <ChipFilter options={options} value={value} onChange={onChange} />;
 }

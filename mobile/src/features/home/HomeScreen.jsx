@@ -18,7 +18,7 @@ import { SECTIONS } from '../../navigation/sections';
 import { QueueHero } from '../staff';
 import { WorkspaceHero } from '../workspace';
 
-// The main card of a user without a wallet. With one, what the card would show becomes a row.
+// The main card of a user without a wallet.
 const HEROES_BY_ROLE = { individual: RetirementHero, admin: WorkspaceHero, adviser: QueueHero };
 
 function getTimeOfDay() {

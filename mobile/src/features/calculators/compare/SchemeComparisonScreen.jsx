@@ -2,7 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
 
 import { SchemeChart } from './SchemeChart';
-import { useFormatAmount } from '../../../components/AmountText';
+import { useFormatAmount, useFormatPrice } from '../../../components/AmountText';
 import { CityField } from '../../../components/fields/CityField';
 import { FieldRow } from '../../../components/fields/FieldFrame';
 import { MoneyField, NumberField } from '../../../components/fields/NumberField';
@@ -70,7 +70,7 @@ function SchemeTable({ scheme, result, input }) {
 
 export function SchemeComparisonScreen() {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const calculator = useCalculatorForm('compare');
   const { input, result, errors, bindField } = calculator;
   const prompt = input.cityCode
@@ -79,7 +79,7 @@ export function SchemeComparisonScreen() {
   const tierOptions = result?.tiersFen.map((value) => ({
     value,
     label: t('calculators.compare.perYear', {
-      amount: formatAmount(value, { decimals: 'auto', isMaskable: false }),
+      amount: formatPrice(value),
     }),
   }));
   return (

@@ -1,7 +1,7 @@
 import { RETIREMENT_SAVING_YEARS } from '@xincheng/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatAmount } from '../../../components/AmountText';
+import { useFormatAmount, useFormatPrice } from '../../../components/AmountText';
 import { DetailPanel, DetailRow } from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/use-format';
 import { AmountRow } from '../AmountRow';
@@ -11,12 +11,13 @@ export function PensionExplanation({ input, result }) {
   const { t } = useTranslation();
   const { formatAge, formatDuration, formatPercent } = useFormat();
   const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const { estimate, transitional, pensionBase, monthlySavingFen } = result;
   const { benefit } = estimate;
   const values = {
     base: formatAmount(result.baseFen, { decimals: 'auto' }),
-    averageWage: formatAmount(result.averageWageFen, { decimals: 'auto', isMaskable: false }),
-    pensionBase: formatAmount(pensionBase.monthlyFen, { decimals: 'auto', isMaskable: false }),
+    averageWage: formatPrice(result.averageWageFen),
+    pensionBase: formatPrice(pensionBase.monthlyFen),
     basePeriod: pensionBase.period,
     index: Number(benefit.wageIndex.toFixed(4)),
     duration: formatDuration(estimate.contributionMonths),

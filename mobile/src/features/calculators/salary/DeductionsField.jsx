@@ -9,7 +9,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatAmount } from '../../../components/AmountText';
+import { useFormatAmount, useFormatPrice } from '../../../components/AmountText';
 import { AppText } from '../../../components/AppText';
 import { Button, IconButton } from '../../../components/Button';
 import { MoneyField } from '../../../components/fields/NumberField';
@@ -49,7 +49,7 @@ function CountStepper({ label, hint, value, onChange }) {
 
 function DeductionChoices({ calculator: { input, errors, policy, today, updateInput } }) {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const { deductions } = input;
   const rules = getNationalPolicy(policy, today).monthlyDeductions;
 
@@ -57,7 +57,7 @@ function DeductionChoices({ calculator: { input, errors, policy, today, updateIn
   const bindChoice = (name, ruleFen = 0) => ({
     label: t(`calculators.deductions.fields.${name}.label`),
     hint: t(`calculators.deductions.fields.${name}.hint`, {
-      amount: formatAmount(ruleFen, { decimals: 'auto', isMaskable: false }),
+      amount: formatPrice(ruleFen),
     }),
     value: deductions[name],
     error: errors[`deductions.${name}`],
