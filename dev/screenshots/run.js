@@ -48,8 +48,8 @@ await runScript(async (onExit) => {
     process.argv.slice(2),
   );
   const results = [];
-  await pLimit(CONCURRENT_FILE_COUNT).map(sceneFiles, async ({ exports }) => {
-    for (const [name, scene] of Object.entries(exports)) {
+  await pLimit(CONCURRENT_FILE_COUNT).map(sceneFiles, async (scenes) => {
+    for (const [name, scene] of Object.entries(scenes)) {
       results.push(await runScene({ name, scene, demo, driverOptions }));
     }
   });

@@ -17,8 +17,8 @@ export async function seedDemoData() {
   for (const [name, account] of Object.entries(DEMO_ACCOUNTS)) {
     demo.accounts[name] = await demo.server.createUser(account);
   }
-  for (const { exports } of await importDirectory(path.join(import.meta.dirname, 'steps'))) {
-    await exports.seed(demo);
+  for (const step of await importDirectory(path.join(import.meta.dirname, 'steps'))) {
+    await step.seed(demo);
   }
   return demo;
 }

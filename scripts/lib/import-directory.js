@@ -14,8 +14,7 @@ export function listModuleFiles(directory, filters = []) {
 export async function importDirectory(directory, filters) {
   const modules = [];
   for (const fileName of listModuleFiles(directory, filters)) {
-    const exports = await import(pathToFileURL(path.join(directory, fileName)));
-    modules.push({ name: path.basename(fileName, '.js'), exports });
+    modules.push(await import(pathToFileURL(path.join(directory, fileName))));
   }
   return modules;
 }

@@ -10,8 +10,8 @@ const PUBLISHER_DIRECTORY = path.resolve(import.meta.dirname, '../publishers');
  */
 export async function publishContent(filters) {
   const summaries = [];
-  for (const { exports } of await importDirectory(PUBLISHER_DIRECTORY, filters)) {
-    summaries.push(await exports.publish());
+  for (const publisher of await importDirectory(PUBLISHER_DIRECTORY, filters)) {
+    summaries.push(await publisher.publish());
   }
   return summaries;
 }
